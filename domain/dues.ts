@@ -1,0 +1,46 @@
+import sortBy from 'lodash/sortBy';
+import type { Money, Payment } from './records';
+import type { RecordReader } from './store/recordReader';
+
+export interface DueAllocation {
+  due: Payment;
+  amount: Money;
+}
+
+export function getOutstandingAmount(payment: Payment): Money {
+  return payment.method === 'due' ? payment.amount - payment.settledAmount : 0;
+}
+
+/** Once a settlement covers any part of a due, the app offers no change to it. */
+export function isCoveredBySettlement(payment: Payment | undefined): boolean {
+  return payment !== undefined && payment.settledAmount > 0;
+}
+
+export function isFullySettled(payment: Payment): boolean {
+  return isCoveredBySettlement(payment) && getOutstandingAmount(payment) === 0;
+}
+
+/** Lists the member's dues that are not fully settled, oldest first. */
+export function listOpenDues(records: RecordReader, memberId: string): Payment[] {
+  const openDues = records
+    .listBy('paymentsByMember', memberId)
+    .filter((payment) => getOutstandingAmount(payment) > 0);
+  return sortBy(openDues, [(due) => due.sessionStartsAt ?? due.createdAt, 'createdAt', 'id']);
+}
+
+/** Distributes `amount` over `dues` in order, giving each at most `getLimit(due)`. */
+export function allocateToDues(
+  dues: readonly Payment[],
+  amount: Money,
+  getLimit: (due: Payment) => Money = getOutstandingAmount,
+): DueAllocation[] {
+  const allocations: DueAllocation[] = [];
+  let unallocated = amount;
+  for (const due of dues) {
+    if (unallocated <= 0) break;
+    const share = Math.min(unallocated, getLimit(due));
+    allocations.push({ due, amount: share });
+    unallocated -= share;
+  }
+  return allocations;
+}
