@@ -1,0 +1,61 @@
+import { sql } from 'kysely';
+import uniq from 'lodash/uniq';
+import type { ChangeSet } from '../../domain/records';
+import type { Database } from './database';
+
+function selectHeadRevision(studioId: string) {
+  return sql`(select max(revision) from revisions where studio_id = ${studioId})`;
+}
+
+async function refreshLastMethods(
+  trx: Database,
+  studioId: string,
+  memberIds: string[],
+): Promise<void> {
+  await sql`
+    with latest as materialized (
+      select member.id, (
+        select method from payments
+        where studio_id = ${studioId} and member_id = member.id
+          and kind = 'class' and method in ('cash', 'card')
+        order by created_at desc limit 1
+      ) as method
+      from unnest(${memberIds}::uuid[]) as member(id)
+    )
+    update members set last_method = latest.method, revision = ${selectHeadRevision(studioId)}
+    from latest
+    where studio_id = ${studioId} and members.id = latest.id
+      and last_method is distinct from latest.method`.execute(trx);
+}
+
+async function refreshScheduledUntil(trx: Database, studioId: string): Promise<void> {
+  await sql`
+    with latest as materialized (
+      select id, (
+        select max(starts_at) from sessions
+        where studio_id = ${studioId} and template_id = class_templates.id and status <> 'cancelled'
+      ) as starts_at
+      from class_templates where studio_id = ${studioId}
+    )
+    update class_templates
+    set scheduled_until = latest.starts_at, revision = ${selectHeadRevision(studioId)}
+    from latest
+    where studio_id = ${studioId} and class_templates.id = latest.id
+      and scheduled_until is distinct from latest.starts_at`.execute(trx);
+}
+
+/** Recomputes the fields that depend on more history than a phone holds. */
+export async function refreshDerivedFields(
+  trx: Database,
+  studioId: string,
+  { changes, deleted }: ChangeSet,
+): Promise<void> {
+  if (changes.attendances && (changes.payments || deleted.payments)) {
+    await refreshLastMethods(
+      trx,
+      studioId,
+      uniq(changes.attendances.map((attendance) => attendance.memberId)),
+    );
+  }
+  if (changes.sessions || deleted.sessions) await refreshScheduledUntil(trx, studioId);
+}

@@ -1,0 +1,24 @@
+import { deleteExpiredCodes } from './auth/codeRepository';
+import { deleteExpiredTokens } from './auth/tokenRepository';
+import type { ServerContext } from './context';
+import type { Server } from './http/server';
+import { deleteOldRevisions } from './sync/revisionRepository';
+import { HOUR_MS } from '../domain/time';
+
+export async function pruneExpiredRows({
+  db,
+  getNow,
+}: Pick<ServerContext, 'db' | 'getNow'>): Promise<void> {
+  await deleteExpiredCodes(db, getNow());
+  await deleteExpiredTokens(db, getNow());
+  await deleteOldRevisions(db, getNow());
+}
+
+export function registerPruning(server: Server, context: ServerContext): void {
+  const timer = setInterval(() => {
+    pruneExpiredRows(context).catch((error: unknown) =>
+      server.log.error({ err: error }, 'Pruning failed'),
+    );
+  }, HOUR_MS);
+  server.addHook('onClose', async () => clearInterval(timer));
+}

@@ -1,0 +1,24 @@
+import { registerAuthRoutes } from './auth/routes';
+import type { ServerContext } from './context';
+import { registerHealthRoute } from './http/health';
+import type { Server } from './http/server';
+import { registerStudioRoutes } from './studios/routes';
+import { registerSyncRoutes } from './sync/routes';
+import { registerTeamRoutes } from './team/routes';
+
+type RegisterRoutes = (server: Server, context: ServerContext) => void | Promise<void>;
+
+const FEATURES: RegisterRoutes[] = [
+  registerAuthRoutes,
+  registerHealthRoute,
+  registerStudioRoutes,
+  registerSyncRoutes,
+  registerTeamRoutes,
+];
+
+/** Each feature gets its own plugin scope, so its parsers and error handlers affect no other. */
+export async function registerRoutes(server: Server, context: ServerContext): Promise<void> {
+  for (const registerFeature of FEATURES) {
+    await server.register(async (scope: Server) => registerFeature(scope, context));
+  }
+}

@@ -1,0 +1,40 @@
+import type { ChangeSet, Instant, Studio } from '../../domain/records';
+import { createNoStudioError } from '../auth/access';
+import type { Clock, ServerContext } from '../context';
+import type { Database } from '../db/database';
+import { saveChanges } from '../db/saveChanges';
+
+/** A transaction that holds one studio's row lock. */
+export interface StudioChange {
+  trx: Database;
+  studio: Studio;
+  now: Instant;
+  /** Stores the changes as a new revision, which phones then pull. */
+  save: (changeSet: ChangeSet) => Promise<void>;
+}
+
+export async function lockStudio(
+  trx: Database,
+  studioId: string,
+  getNow: Clock,
+): Promise<StudioChange> {
+  const row = await trx
+    .selectFrom('studios')
+    .selectAll()
+    .where('id', '=', studioId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!row) throw createNoStudioError();
+  const { revision, ...studio } = row;
+  const now = getNow();
+  return { trx, studio, now, save: (changeSet) => saveChanges(trx, studioId, changeSet, now) };
+}
+
+/** Every change to a studio's records runs here, so that its revisions commit in order. */
+export function changeStudio<T>(
+  { db, getNow }: Pick<ServerContext, 'db' | 'getNow'>,
+  studioId: string,
+  run: (change: StudioChange) => Promise<T>,
+): Promise<T> {
+  return db.transaction().execute(async (trx) => run(await lockStudio(trx, studioId, getNow)));
+}
