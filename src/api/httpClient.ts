@@ -1,0 +1,56 @@
+import { STUDIO_HEADER, type ErrorResponse } from '../../domain/api/account';
+import { ApiError, type ApiClient, type ApiRequest } from './apiClient';
+
+const DEFAULT_TIMEOUT_MS = 15_000;
+
+function buildUrl(baseUrl: string, { path, query = {} }: ApiRequest): string {
+  const parameters = new URLSearchParams();
+  for (const [name, value] of Object.entries(query)) {
+    if (value !== undefined) parameters.append(name, String(value));
+  }
+  const search = parameters.toString();
+  return `${baseUrl.replace(/\/+$/, '')}${path}${search && `?${search}`}`;
+}
+
+function buildRequestInit({ method, body, token, studioId }: ApiRequest): RequestInit {
+  const headers: Record<string, string> = {};
+  if (token) headers.authorization = `Bearer ${token}`;
+  if (studioId) headers[STUDIO_HEADER] = studioId;
+  if (body === undefined) return { method, headers };
+  const isBinary = body instanceof Uint8Array;
+  headers['content-type'] = isBinary ? 'application/octet-stream' : 'application/json';
+  return {
+    method,
+    headers,
+    body: isBinary ? (body as Uint8Array<ArrayBuffer>) : JSON.stringify(body),
+  };
+}
+
+async function readResponse(response: Response, { responseType }: ApiRequest): Promise<unknown> {
+  if (!response.ok)
+    throw new ApiError(response.status, ((await response.json()) as ErrorResponse).code);
+  if (response.status === 204) return null;
+  return responseType === 'bytes' ? new Uint8Array(await response.arrayBuffer()) : response.json();
+}
+
+export function createHttpClient(baseUrl: string): ApiClient {
+  return {
+    async send<T>(request: ApiRequest): Promise<T> {
+      const controller = new AbortController();
+      const timer = setTimeout(() => controller.abort(), request.timeoutMs ?? DEFAULT_TIMEOUT_MS);
+      try {
+        const response = await fetch(buildUrl(baseUrl, request), {
+          ...buildRequestInit(request),
+          signal: controller.signal,
+        });
+        return (await readResponse(response, request)) as T;
+      } catch (error) {
+        if (error instanceof ApiError) throw error;
+        // A body that is not JSON comes from a proxy or captive portal, not from the server.
+        throw new ApiError(0, controller.signal.aborted ? 'timeout' : 'unreachable');
+      } finally {
+        clearTimeout(timer);
+      }
+    },
+  };
+}

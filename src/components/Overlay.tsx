@@ -1,0 +1,139 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type SetStateAction,
+} from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  Pressable,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createRequiredContext } from '../hooks/createRequiredContext';
+import { useTheme } from '../theme/ThemeProvider';
+import { MOTION_DURATION_MS, space } from '../theme/tokens';
+import { Fill } from './Row';
+
+const SLIDE_DISTANCE = 48;
+
+const [OverlayCountContext, useSetOverlayCount] =
+  createRequiredContext<Dispatch<SetStateAction<number>>>('OverlayCountContext');
+
+/** Hosts overlays above `children`, and hides `children` from screen readers while one is open. */
+export function OverlayHost({ children }: PropsWithChildren) {
+  const [overlayCount, setOverlayCount] = useState(0);
+  return (
+    <OverlayCountContext value={setOverlayCount}>
+      <Portal.Host>
+        <Fill aria-hidden={overlayCount > 0} collapsable={false}>
+          {children}
+        </Fill>
+      </Portal.Host>
+    </OverlayCountContext>
+  );
+}
+
+interface Props extends PropsWithChildren {
+  label: string;
+  position: 'bottom' | 'center';
+  onClose: () => void;
+  style: StyleProp<ViewStyle>;
+}
+
+function useAndroidBackButton(onPress: () => void): void {
+  const handlePress = useEffectEvent(() => {
+    onPress();
+    return true;
+  });
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handlePress());
+    return () => subscription.remove();
+  }, []);
+}
+
+function OverlayContent({ label, position, onClose, style, children }: Props) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const setOverlayCount = useSetOverlayCount();
+  const progress = useSharedValue(0);
+  useAndroidBackButton(onClose);
+
+  useEffect(() => {
+    // withTiming jumps to the end when the system's reduce-motion setting is on.
+    progress.set(withTiming(1, { duration: MOTION_DURATION_MS }));
+    setOverlayCount((count) => count + 1);
+    return () => setOverlayCount((count) => count - 1);
+  }, [progress, setOverlayCount]);
+
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
+  }));
+
+  return (
+    <Animated.View
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
+      style={[styles.overlay, { backgroundColor: colors.scrim }, fadeStyle]}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[
+          styles.container,
+          {
+            paddingTop: insets.top + space.xxl,
+            justifyContent: position === 'bottom' ? 'flex-end' : 'center',
+          },
+        ]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
+          role="dialog"
+          aria-modal
+          aria-label={label}
+          style={[
+            styles.panel,
+            { backgroundColor: colors.surface, borderColor: colors.border },
+            style,
+            slideStyle,
+          ]}
+        >
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+}
+
+/** The base of sheets and dialogs. Not a native Modal, because iOS presents only one at a time. */
+export function Overlay(props: Props) {
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Portal>
+      <OverlayContent {...props} />
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, overflow: 'hidden' },
+  container: { flex: 1 },
+  panel: { flexShrink: 1 },
+});

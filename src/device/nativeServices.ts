@@ -1,0 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { nativeFileSharing } from './nativeFileSharing';
+import { secureTokenStore } from './secureTokenStore';
+import type { Services } from './services';
+
+export const nativeServices: Omit<Services, 'api'> = {
+  keyValueStore: AsyncStorage,
+  tokenStore: secureTokenStore,
+  DateTimePicker: NativeDateTimePicker,
+  files: nativeFileSharing,
+};

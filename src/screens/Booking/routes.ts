@@ -1,0 +1,4 @@
+export type BookingRoutes = {
+  BookingSettings: undefined;
+  SessionBookings: { sessionId: string };
+};

@@ -1,0 +1,3 @@
+export function MemberCards(_props: { memberId: string }) {
+  return null;
+}

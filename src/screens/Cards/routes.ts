@@ -1,0 +1,3 @@
+export type CardsRoutes = {
+  StampCard: { cardId: string };
+};

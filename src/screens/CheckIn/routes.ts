@@ -1,0 +1,3 @@
+export type CheckInRoutes = {
+  CheckIn: { sessionId: string };
+};

@@ -1,0 +1,3 @@
+export type DiaryRoutes = {
+  SessionEditor: { sessionId?: string; templateId?: string; date?: string };
+};

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function TakingsScreen() {
+  return <Screen title="Takings" />;
+}

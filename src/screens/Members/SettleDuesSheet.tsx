@@ -1,0 +1,3 @@
+export function SettleDuesSheet(_props: { memberId: string; onClose: () => void }) {
+  return null;
+}

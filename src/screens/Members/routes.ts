@@ -1,0 +1,4 @@
+export type MembersRoutes = {
+  MemberProfile: { memberId: string };
+  MemberEditor: { memberId?: string };
+};

@@ -1,0 +1,3 @@
+export function FirstRunChecklist() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function ClassTemplateEditorScreen() {
+  return <Screen title="ClassTemplateEditor" />;
+}

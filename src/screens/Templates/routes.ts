@@ -1,0 +1,3 @@
+export type TemplatesRoutes = {
+  ClassTemplateEditor: { templateId?: string };
+};

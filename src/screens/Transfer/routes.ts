@@ -1,0 +1,4 @@
+export type TransferRoutes = {
+  ImportMembers: undefined;
+  ExportData: undefined;
+};
