@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+import { App } from '../../App';
+import { createHttpClient } from '../../src/api/httpClient';
+import { nativeServices } from '../../src/device/nativeServices';
+import { browserServices } from './browserServices';
+
+declare global {
+  /** Set by browser tests, which share one build and start their own servers. */
+  var STAMPROLL_API_URL: string | undefined;
+}
+
+const api = createHttpClient(globalThis.STAMPROLL_API_URL ?? process.env.EXPO_PUBLIC_API_URL ?? '');
+const deviceServices = Platform.OS === 'web' ? browserServices : nativeServices;
+
+registerRootComponent(() => <App api={api} {...deviceServices} />);
