@@ -50,3 +50,9 @@ export function findLatestCard(cards: readonly StampCard[]): StampCard | undefin
   const validCards = cards.filter((card) => card.voidedAt === null);
   return sortBy(validCards, ['purchasedAt', 'id']).pop();
 }
+
+/** Whether one member's `cards` together hold 1 to LOW_STAMP_COUNT stamps usable at `at`. */
+export function isLowOnStamps(cards: readonly StampCard[], at: Instant): boolean {
+  const stampCount = countUsableStamps(cards, at);
+  return stampCount > 0 && stampCount <= LOW_STAMP_COUNT;
+}

@@ -1,3 +1,4 @@
 export type CardsRoutes = {
+  ExtendCards: { dayCount?: number };
   StampCard: { cardId: string };
 };
