@@ -15,10 +15,18 @@ import {
 
 /** Edited records by id. Null marks a deletion. */
 type Edits = Map<string, AnyRecord | null>;
+type EditIndex = Map<string, Set<AnyRecord>>;
+
+function addToEditIndex(editIndex: EditIndex, index: IndexName, record: AnyRecord): void {
+  for (const key of getIndexKeys(index, record)) {
+    editIndex.set(key, (editIndex.get(key) ?? new Set<AnyRecord>()).add(record));
+  }
+}
 
 /** Collects changes on top of a reader without modifying it. Reads see the changes. */
 export class RecordDraft implements RecordReader {
   private readonly editsByCollection = new Map<Collection, Edits>();
+  private readonly editIndexes = new Map<IndexName, EditIndex>();
 
   constructor(private readonly base: RecordReader) {}
 
@@ -30,17 +38,23 @@ export class RecordDraft implements RecordReader {
   }
 
   list<C extends Collection>(collection: C): readonly RecordTypes[C][] {
-    return this.mergeEdits(collection, this.base.list(collection), () => true);
+    const edits = this.editsByCollection.get(collection);
+    return this.mergeEdits(collection, this.base.list(collection), [...(edits?.values() ?? [])]);
   }
 
   listBy<I extends IndexName>(index: I, key: string): readonly IndexedRecord<I>[] {
-    return this.mergeEdits(INDEXES[index].collection, this.base.listBy(index, key), (record) =>
-      getIndexKeys(index, record).includes(key),
-    );
+    const { collection } = INDEXES[index];
+    const edited = [...(this.getEditIndex(index).get(key) ?? [])];
+    // The index also holds versions that were replaced or deleted later.
+    const current = edited.filter((record) => this.get(collection, record.id) === record);
+    return this.mergeEdits(collection, this.base.listBy(index, key), current);
   }
 
   put<C extends Collection>(collection: C, record: RecordTypes[C]): void {
     this.getEdits(collection).set(record.id, record);
+    for (const [index, editIndex] of this.editIndexes) {
+      if (INDEXES[index].collection === collection) addToEditIndex(editIndex, index, record);
+    }
   }
 
   /** Merges `fields` into the record. Does nothing if the record is not in memory. */
@@ -82,17 +96,25 @@ export class RecordDraft implements RecordReader {
     return edits;
   }
 
+  private getEditIndex(index: IndexName): EditIndex {
+    let editIndex = this.editIndexes.get(index);
+    if (!editIndex) {
+      editIndex = new Map();
+      for (const record of this.getEdits(INDEXES[index].collection).values()) {
+        if (record) addToEditIndex(editIndex, index, record);
+      }
+      this.editIndexes.set(index, editIndex);
+    }
+    return editIndex;
+  }
+
   private mergeEdits<R extends AnyRecord>(
     collection: Collection,
     baseRecords: readonly R[],
-    isIncluded: (record: AnyRecord) => boolean,
+    editedRecords: readonly (AnyRecord | null)[],
   ): readonly R[] {
-    const edits = this.editsByCollection.get(collection);
-    if (!edits) return baseRecords;
-    const records = baseRecords.filter((record) => !edits.has(record.id));
-    for (const record of edits.values()) {
-      if (record && isIncluded(record)) records.push(record as R);
-    }
-    return records;
+    const edits = this.getEdits(collection);
+    const unchanged = baseRecords.filter((record) => !edits.has(record.id));
+    return unchanged.concat(editedRecords.filter((record) => record !== null) as R[]);
   }
 }

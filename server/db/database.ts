@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql } from 'kysely';
 import { Pool, TypeOverrides, types } from 'pg';
 import { MIGRATIONS } from './migrations';
+import { withPreparedStatements } from './preparedStatements';
 import type { Tables } from './tables';
 
 /** A connection pool or an open transaction. */
@@ -22,6 +23,9 @@ function createPool(connectionString: string): Pool {
     connectionString,
     types: parsers,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Connections outlive a pause between taps, and are renewed to free their prepared statements.
+    idleTimeoutMillis: 300_000,
+    maxLifetimeSeconds: 1800,
   });
   // A lost connection fails its query and is replaced. Without listeners it would end the process.
   pool.on('error', ignoreError);
@@ -46,7 +50,7 @@ async function migrateDatabase(db: Database): Promise<void> {
 /** Opens a pool and migrates the database to the latest schema. */
 export async function connectDatabase(databaseUrl: string): Promise<Database> {
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: createPool(databaseUrl) }),
+    dialect: new PostgresDialect({ pool: withPreparedStatements(createPool(databaseUrl)) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   try {

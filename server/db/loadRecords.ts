@@ -2,6 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import unionBy from 'lodash/unionBy';
 import type { AnyRecord, Collection, RecordLists } from '../../domain/records';
 import type { Database } from './database';
+import { executePrepared } from './preparedStatements';
 import { getRecordSql } from './recordSql';
 
 export type Condition = RawBuilder<unknown>;
@@ -31,8 +32,10 @@ export async function loadRecords(
       select ${sql.lit(collection)} as collection, json_agg(record) as records
       from (select ${selectList} from ${table} where ${studioColumn} = ${studioId} and (${condition})) record`;
   });
-  const { rows } = await sql<{ collection: Collection; records: AnyRecord[] | null }>`
-    ${sql.join(selects, sql` union all `)}`.execute(db);
+  const rows = await executePrepared(
+    db,
+    sql.join<{ collection: Collection; records: AnyRecord[] | null }>(selects, sql` union all `),
+  );
 
   const lists: Partial<Record<Collection, AnyRecord[]>> = {};
   for (const { collection, records } of rows)

@@ -9,6 +9,7 @@ import {
 import { countChanges } from '../../domain/store/changeSet';
 import type { Database } from './database';
 import { refreshDerivedFields } from './derivedFields';
+import { executePrepared } from './preparedStatements';
 import { getRecordSql } from './recordSql';
 
 function buildUpsert(
@@ -54,7 +55,9 @@ export async function saveChanges(
   ]);
   if (statements.length === 0) return;
 
-  await sql`
+  await executePrepared(
+    trx,
+    sql`
     with head as (
       insert into revisions (studio_id, revision, change_count, created_at)
       select ${studioId}, coalesce(max(revision), 0) + 1, ${countChanges(changeSet)}, ${now}
@@ -62,6 +65,7 @@ export async function saveChanges(
       returning revision
     ),
     ${sql.join(statements.map((statement, index) => sql`${sql.raw(`step_${index}`)} as (${statement})`))}
-    select from head`.execute(trx);
+    select from head`,
+  );
   await refreshDerivedFields(trx, studioId, changeSet);
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { WriteResult } from '../../domain/api/sync';
 import type { Database } from '../db/database';
+import { executePrepared } from '../db/preparedStatements';
 
 interface Tombstone {
   id: string;
@@ -21,14 +22,17 @@ export async function loadWriteLog(
   writeIds: string[],
   recordIds: string[],
 ): Promise<WriteLog> {
-  const { rows } = await sql<{ results: WriteResult[] | null; tombstones: Tombstone[] | null }>`
+  const rows = await executePrepared(
+    trx,
+    sql<{ results: WriteResult[] | null; tombstones: Tombstone[] | null }>`
     select (
       select json_agg(json_strip_nulls(json_build_object('id', id, 'status', status, 'code', code)))
       from applied_writes where studio_id = ${studioId} and id = any(${writeIds})
     ) as results, (
       select json_agg(json_build_object('id', id, 'mergedInto', merged_into))
       from tombstones where studio_id = ${studioId} and id = any(${recordIds})
-    ) as tombstones`.execute(trx);
+    ) as tombstones`,
+  );
   const results = rows[0]?.results ?? [];
   const tombstones = rows[0]?.tombstones ?? [];
   return {
@@ -46,10 +50,11 @@ export async function saveWriteResults(
   results: WriteResult[],
 ): Promise<void> {
   if (results.length === 0) return;
-  await sql`
+  await executePrepared(
+    trx,
+    sql`
     insert into applied_writes (studio_id, id, status, code)
     select ${studioId}, result.*
-    from jsonb_to_recordset(${JSON.stringify(results)}) as result(id uuid, status int, code text)`.execute(
-    trx,
+    from jsonb_to_recordset(${JSON.stringify(results)}) as result(id uuid, status int, code text)`,
   );
 }

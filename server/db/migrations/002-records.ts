@@ -193,6 +193,7 @@ create table payments (
 create index on payments (studio_id, revision);
 create index on payments (studio_id, created_at);
 create index on payments (member_id, created_at);
+create index on payments (member_id) where method = 'due' or kind <> 'class';
 create index on payments (session_id) where session_id is not null;
 create index on payments (stamp_card_id) where stamp_card_id is not null;
 create index on payments (studio_id) where method = 'due' and settled_amount < amount;

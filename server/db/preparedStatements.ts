@@ -1,0 +1,36 @@
+import { hash } from 'node:crypto';
+import {
+  sql,
+  type PostgresPool,
+  type PostgresPoolClient,
+  type QueryExecutorProvider,
+  type RawBuilder,
+} from 'kysely';
+import type { Pool } from 'pg';
+
+const PREPARED_MARKER = '/* prepared */';
+
+/** Runs `query` as a named statement, which each connection parses and plans only once. */
+export async function executePrepared<Row>(
+  db: QueryExecutorProvider,
+  query: RawBuilder<Row>,
+): Promise<Row[]> {
+  return (await sql<Row>`${sql.raw(PREPARED_MARKER)} ${query}`.execute(db)).rows;
+}
+
+/** Kysely cannot name a statement, so this adapter names those that `executePrepared` marks. */
+export function withPreparedStatements(pool: Pool): PostgresPool {
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values?: unknown[]) =>
+        client.query({
+          text,
+          values,
+          name: text.startsWith(PREPARED_MARKER) ? hash('sha1', text) : undefined,
+        });
+      return { query, release: () => client.release() } as PostgresPoolClient;
+    },
+  };
+}
