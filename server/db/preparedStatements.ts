@@ -30,7 +30,8 @@ export function withPreparedStatements(pool: Pool): PostgresPool {
           values,
           name: text.startsWith(PREPARED_MARKER) ? hash('sha1', text) : undefined,
         });
-      return { query, release: () => client.release() } as PostgresPoolClient;
+      // The type also has an overload for cursors, which this dialect is not configured to use.
+      return { query, release: () => client.release() } as unknown as PostgresPoolClient;
     },
   };
 }
