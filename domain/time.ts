@@ -9,6 +9,9 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** Monday to Sunday, in the numbering of `getWeekday`. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0] as const;
+
 const DATE_FORMAT = 'YYYY-MM-DD';
 
 export interface WallTime {
@@ -96,11 +99,14 @@ export function getStartOfDay(date: LocalDate, timeZone: string): Instant {
   return fromWallTime({ date, time: '00:00' }, timeZone);
 }
 
-/** Returns the half-open interval [start, end) that covers `range`. */
-export function getRangeBounds(
-  range: DateRange,
-  timeZone: string,
-): { start: Instant; end: Instant } {
+/** The half-open interval [start, end). */
+export interface Interval {
+  start: Instant;
+  end: Instant;
+}
+
+/** Returns the interval that covers `range`. */
+export function getRangeBounds(range: DateRange, timeZone: string): Interval {
   return {
     start: getStartOfDay(range.from, timeZone),
     end: getStartOfDay(addDays(range.to, 1), timeZone),
@@ -117,6 +123,10 @@ export function addMonths(date: LocalDate, monthCount: number): LocalDate {
 
 export function countDaysBetween(from: LocalDate, to: LocalDate): number {
   return dayjs.utc(to).diff(dayjs.utc(from), 'day');
+}
+
+export function isInRange(date: LocalDate, range: DateRange): boolean {
+  return date >= range.from && date <= range.to;
 }
 
 /** 0 is Sunday, 6 is Saturday. */
@@ -141,4 +151,9 @@ export function getMonthRange(date: LocalDate): DateRange {
 /** Formats `date` with a dayjs `pattern` such as "ddd D MMM". */
 export function formatLocalDate(date: LocalDate, pattern: string): string {
   return dayjs.utc(date).format(pattern);
+}
+
+/** Names `weekday`, where 0 is Sunday, as "Thu" or "Thursday". */
+export function formatWeekday(weekday: number, pattern: 'ddd' | 'dddd'): string {
+  return dayjs.utc(0).day(weekday).format(pattern);
 }

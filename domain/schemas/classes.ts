@@ -11,10 +11,11 @@ import {
 } from './fields';
 
 export const DEFAULT_CLASS_COLOUR = '#818CF8';
+export const MAX_DURATION_MIN = 300;
 
 export const classDetailsSchema = z.object({
   title: createTextSchema(1, 60, 'title'),
-  durationMin: createIntegerSchema(5, 300, 'duration'),
+  durationMin: createIntegerSchema(5, MAX_DURATION_MIN, 'duration'),
   capacity: createIntegerSchema(1, 200, 'capacity'),
   price: amountSchema,
   colour: z.string('colour').regex(/^#[0-9A-Fa-f]{6}$/, 'colour'),

@@ -1,0 +1,86 @@
+import minBy from 'lodash/minBy';
+import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+import type { Instant, Session, SessionStatus } from './records';
+import {
+  countPlacesTaken,
+  getSessionEnd,
+  getSessionStatus,
+  listAttendedMemberIds,
+  listConfirmedBookings,
+} from './sessions';
+import type { RecordReader } from './store/recordReader';
+import { addMilliseconds, DAY_MS, MINUTE_MS, toInstant, type Interval } from './time';
+import { MAX_DURATION_MIN } from './schemas/classes';
+
+/** How long before its start a session can replace the one in progress on the Diary's top card. */
+const ARRIVAL_WINDOW_MS = 15 * MINUTE_MS;
+const NEXT_SESSION_SEARCH_DAYS = 7;
+
+export interface SessionSummary {
+  status: SessionStatus;
+  placesTaken: number;
+  bookedCount: number;
+  attendedCount: number;
+}
+
+/** Lists the sessions that start within the interval, in order of start. */
+export function listSessionsStarting(records: RecordReader, { start, end }: Interval): Session[] {
+  const utcDayIndexes = range(Math.floor(Date.parse(start) / DAY_MS), Date.parse(end) / DAY_MS);
+  const sessions = utcDayIndexes
+    .flatMap((index) => records.listBy('sessionsByUtcDate', toInstant(index * DAY_MS).slice(0, 10)))
+    .filter(({ startsAt }) => startsAt >= start && startsAt < end);
+  return sortBy(sessions, ['startsAt', 'title', 'id']);
+}
+
+/** Lists the sessions that are not cancelled and run during any part of the interval. */
+export function listSessionsOverlapping(
+  records: RecordReader,
+  { start, end }: Interval,
+): Session[] {
+  const earliestStart = addMilliseconds(start, -MAX_DURATION_MIN * MINUTE_MS);
+  return listSessionsStarting(records, { start: earliestStart, end }).filter(
+    (session) => session.status !== 'cancelled' && getSessionEnd(session) > start,
+  );
+}
+
+/** Lists the distinct colours of the sessions that start within `interval` and are not cancelled. */
+export function listSessionColours(records: RecordReader, interval: Interval): string[] {
+  return uniq(
+    listSessionsStarting(records, interval)
+      .filter((session) => session.status !== 'cancelled')
+      .map((session) => session.colour),
+  );
+}
+
+/**
+ * Returns the session that most likely needs check-in: of those in progress or about to start, the
+ * one whose start is nearest to `now`, or else the next one within a week.
+ */
+export function findCurrentOrNextSession(records: RecordReader, now: Instant): Session | undefined {
+  const listOpenSessions = (start: Instant, durationMs: number) =>
+    listSessionsOverlapping(records, { start, end: addMilliseconds(start, durationMs) }).filter(
+      (session) => session.status === 'scheduled',
+    );
+  let session = minBy(listOpenSessions(now, ARRIVAL_WINDOW_MS), ({ startsAt }) =>
+    Math.abs(Date.parse(startsAt) - Date.parse(now)),
+  );
+  for (let dayOffset = 0; !session && dayOffset < NEXT_SESSION_SEARCH_DAYS; dayOffset++) {
+    [session] = listOpenSessions(addMilliseconds(now, dayOffset * DAY_MS), DAY_MS);
+  }
+  return session;
+}
+
+export function summarizeSession(
+  records: RecordReader,
+  session: Session,
+  now: Instant,
+): SessionSummary {
+  return {
+    status: getSessionStatus(records, session, now),
+    placesTaken: countPlacesTaken(records, session.id),
+    bookedCount: listConfirmedBookings(records, session.id).length,
+    attendedCount: listAttendedMemberIds(records, session.id).length,
+  };
+}

@@ -1,0 +1,71 @@
+import { memo, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
+import type { LocalDate } from '../../../../domain/records';
+import { countDaysBetween, getWeekRange, isInRange, WEEKDAYS } from '../../../../domain/time';
+import { space } from '../../../theme/tokens';
+import { CalendarDay, CalendarStateContext, DAY_HEIGHT, type CalendarState } from './CalendarDay';
+import { WeekdayNames } from './WeekdayNames';
+
+// WeekCalendar creates pages for 50 weeks around its first date and cannot jump past them.
+const MAX_JUMP_DAYS = 26 * 7;
+const THEME = { calendarBackground: 'transparent' };
+
+type Props = Omit<CalendarState, 'visibleRange'>;
+
+const WeekPager = memo(function WeekPager({
+  weekStart,
+  today,
+  onSelect,
+}: Omit<Props, 'selectedDate'> & { weekStart: LocalDate }) {
+  const { width } = useWindowDimensions();
+  const [firstWeekStart, setFirstWeekStart] = useState(weekStart);
+  if (Math.abs(countDaysBetween(firstWeekStart, weekStart)) > MAX_JUMP_DAYS) {
+    setFirstWeekStart(weekStart);
+  }
+
+  function selectWeekOf(date: LocalDate) {
+    const week = getWeekRange(date);
+    if (week.from !== weekStart) onSelect(isInRange(today, week) ? today : week.from);
+  }
+
+  return (
+    <CalendarProvider
+      key={`${firstWeekStart}/${width}`}
+      date={weekStart}
+      onDateChanged={selectWeekOf}
+      style={styles.provider}
+    >
+      <WeekCalendar
+        firstDay={WEEKDAYS[0]}
+        hideDayNames
+        allowShadow={false}
+        calendarWidth={width}
+        calendarHeight={DAY_HEIGHT + space.md}
+        dayComponent={CalendarDay}
+        theme={THEME}
+        style={styles.week}
+      />
+    </CalendarProvider>
+  );
+});
+
+/** The selected date's week. Swiping it moves to the next or previous week. */
+export function WeekStrip({ selectedDate, today, onSelect }: Props) {
+  const state = useMemo(
+    () => ({ selectedDate, today, onSelect, visibleRange: getWeekRange(selectedDate) }),
+    [selectedDate, today, onSelect],
+  );
+  return (
+    <CalendarStateContext value={state}>
+      <WeekdayNames style={styles.names} />
+      <WeekPager weekStart={state.visibleRange.from} today={today} onSelect={onSelect} />
+    </CalendarStateContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  provider: { flex: 0, flexBasis: 'auto' },
+  names: { paddingHorizontal: space.md },
+  week: { marginTop: space.xs, marginBottom: 0, paddingLeft: space.md, paddingRight: space.md },
+});
