@@ -1,4 +1,5 @@
 import {
+  useContext,
   useEffect,
   useEffectEvent,
   useState,
@@ -20,6 +21,7 @@ import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createRequiredContext } from '../hooks/createRequiredContext';
+import { StudioContext } from '../hooks/useStudio';
 import { useTheme } from '../theme/ThemeProvider';
 import { MOTION_DURATION_MS, space } from '../theme/tokens';
 import { Fill } from './Row';
@@ -124,10 +126,14 @@ function OverlayContent({ label, position, onClose, style, children }: Props) {
 
 /** The base of sheets and dialogs. Not a native Modal, because iOS presents only one at a time. */
 export function Overlay(props: Props) {
+  // The portal's host is above the studio's provider, so the value is provided again inside it.
+  const studio = useContext(StudioContext);
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-      <OverlayContent {...props} />
+      <StudioContext value={studio}>
+        <OverlayContent {...props} />
+      </StudioContext>
     </Portal>
   );
 }
