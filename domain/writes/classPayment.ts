@@ -10,8 +10,12 @@ import { addReview, toPaymentEntry } from './reviewLog';
 export type PaymentChoice = Pick<PaymentEntry, 'method' | 'amount'> & Partial<PaymentEntry>;
 
 /** An unpaid attendance is due at the session's price, or free if the price is 0. */
+export function getUnpaidMethod(session: Session): 'due' | 'free' {
+  return session.price > 0 ? 'due' : 'free';
+}
+
 export function getUnpaidChoice(session: Session): PaymentChoice {
-  return { method: session.price > 0 ? 'due' : 'free', amount: session.price };
+  return { method: getUnpaidMethod(session), amount: session.price };
 }
 
 export function deriveClassPaymentId(writeId: string, attendanceId: string): string {

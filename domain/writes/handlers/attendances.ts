@@ -1,6 +1,6 @@
 import { getAttendanceId } from '../../ids';
 import { isMoneyMethod } from '../../money';
-import type { Attendance } from '../../records';
+import type { Attendance, PaymentMethod } from '../../records';
 import { getClosingTime } from '../../sessions';
 import { setClassPayment, type PaymentChoice } from '../classPayment';
 import { getSessionSubject, requireMember, requireSession, type WriteContext } from '../context';
@@ -64,10 +64,12 @@ export function setAttendance(
 ): void {
   const { attended, payment, seenPaymentId = null } = payload;
   const attendance = markAttendance(context, payload);
+  const isKeptWhenAbsent = (method: PaymentMethod | undefined) =>
+    isMoneyMethod(method) || (method === 'due' && payload.keepSettledDue);
 
   if (payment === null) {
     setClassPayment(context, attendance, null, seenPaymentId);
-  } else if (payment && (attended || isMoneyMethod(payment.method))) {
+  } else if (payment && (attended || isKeptWhenAbsent(payment.method))) {
     setClassPayment(
       context,
       attendance,
@@ -76,8 +78,7 @@ export function setAttendance(
     );
   } else if (!attended) {
     const current = context.draft.get('payments', attendance.paymentId);
-    const isKept =
-      isMoneyMethod(current?.method) || (payload.keepSettledDue && current?.method === 'due');
-    if (!isKept) setClassPayment(context, attendance, null, seenPaymentId);
+    if (!isKeptWhenAbsent(current?.method))
+      setClassPayment(context, attendance, null, seenPaymentId);
   }
 }

@@ -1,5 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyView } from '../../components/EmptyView';
+import { LoadStatus } from '../../components/LoadStatus';
 import { Screen } from '../../components/Screen';
+import { useFormat } from '../../hooks/useFormat';
+import { useAppSelector, useRecords } from '../../store/hooks';
+import { useLiveSync } from '../../sync/useLiveSync';
+import { useLoadedRecords } from '../../sync/useLoadedRecords';
+import type { ScreenProps } from '../routes';
+import { SessionView } from './SessionView';
 
-export function CheckInScreen() {
-  return <Screen title="CheckIn" />;
+function useLoadedSession(sessionId: string) {
+  const { toDate } = useFormat();
+  const session = useRecords((records) => records.get('sessions', sessionId));
+  const date = session && toDate(session.startsAt);
+  const isCached = useAppSelector(({ data: { position } }) =>
+    Boolean(date && position && date >= position.window.from && date <= position.window.to),
+  );
+  // A cached session that disappears was deleted, so there is nothing to load.
+  const [wasCached] = useState(isCached);
+  const needsLoad = session ? !isCached : !wasCached;
+  return { session, load: useLoadedRecords(needsLoad ? `/sync/sessions/${sessionId}` : null) };
+}
+
+export function CheckInScreen({ route, navigation }: ScreenProps<'CheckIn'>) {
+  const { t } = useTranslation();
+  const { session, load } = useLoadedSession(route.params.sessionId);
+  useLiveSync();
+
+  if (load.status !== 'ready') {
+    return (
+      <Screen title={session?.title ?? t('checkIn.title')}>
+        <LoadStatus {...load} offlineMessage={t('checkIn.offlineLoad')} />
+      </Screen>
+    );
+  }
+  if (!session) {
+    return (
+      <Screen title={t('checkIn.title')}>
+        <EmptyView
+          icon="calendarCancel"
+          title={t('checkIn.deleted.title')}
+          message={t('checkIn.deleted.message')}
+        >
+          <Button
+            label={t('checkIn.deleted.action')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Diary' })}
+          />
+        </EmptyView>
+      </Screen>
+    );
+  }
+  return <SessionView key={session.id} session={session} />;
 }

@@ -1,0 +1,66 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { getRosterEntry } from '../../../domain/checkIn/roster';
+import { hasSameState } from '../../../domain/checkIn/undo';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+import { useRecords } from '../../store/hooks';
+import { useTheme } from '../../theme/ThemeProvider';
+import { space } from '../../theme/tokens';
+import { useCheckIn, useUndo } from './checkInContext';
+import { describeAction } from './describeAction';
+
+/** A snackbar with its own permanent space below the list, so it covers and moves nothing. */
+export function UndoBar() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const format = useFormat();
+  const { session, canEdit, isOwner } = useCheckIn();
+  const { lastAction, undoAction } = useUndo();
+  // A card sale, a settlement or another phone can supersede the action.
+  const canUndo = useRecords(
+    (records) =>
+      lastAction?.isUndone === false &&
+      hasSameState(lastAction.after, getRosterEntry(records, session, lastAction.after.member.id)),
+  );
+  const message =
+    lastAction && (canUndo || lastAction.isUndone)
+      ? describeAction(lastAction, isOwner, t, format)
+      : null;
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  if (!canEdit && !message) return null;
+  return (
+    <Row style={[styles.bar, { backgroundColor: colors.raised }]}>
+      <Text
+        aria-live="polite"
+        variant="caption"
+        color={message ? 'text' : 'secondary'}
+        numberOfLines={2}
+        style={styles.message}
+      >
+        {message ?? t('checkIn.action.hint')}
+      </Text>
+      {lastAction && canUndo && (
+        <Button
+          variant="text"
+          icon="undo"
+          label={t('common.undo')}
+          onPress={() => undoAction(lastAction)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: 48, paddingLeft: space.lg, paddingRight: space.sm },
+  message: { flex: 1 },
+});
