@@ -10,6 +10,7 @@ import type { MembersRoutes } from './Members/routes';
 import type { SettingsRoutes } from './Settings/routes';
 import type { SyncRoutes } from './Sync/routes';
 import type { TemplatesRoutes } from './Templates/routes';
+import type { TransferRoutes } from './Transfer/routes';
 
 export type TabRoutes = {
   Diary: { date?: string } | undefined;
@@ -27,7 +28,8 @@ export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined }
   MembersRoutes &
   SettingsRoutes &
   SyncRoutes &
-  TemplatesRoutes;
+  TemplatesRoutes &
+  TransferRoutes;
 
 export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;
 
