@@ -1,16 +1,13 @@
 import {
   useContext,
   useEffect,
-  useEffectEvent,
   useState,
   type Dispatch,
   type PropsWithChildren,
   type SetStateAction,
 } from 'react';
 import {
-  BackHandler,
   Keyboard,
-  Platform,
   Pressable,
   StyleSheet,
   type StyleProp,
@@ -21,6 +18,7 @@ import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createRequiredContext } from '../hooks/createRequiredContext';
+import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
 import { StudioContext } from '../hooks/useStudio';
 import { useTheme } from '../theme/ThemeProvider';
 import { MOTION_DURATION_MS, space } from '../theme/tokens';
@@ -50,18 +48,6 @@ interface Props extends PropsWithChildren {
   position: 'bottom' | 'center';
   onClose: () => void;
   style: StyleProp<ViewStyle>;
-}
-
-function useAndroidBackButton(onPress: () => void): void {
-  const handlePress = useEffectEvent(() => {
-    onPress();
-    return true;
-  });
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handlePress());
-    return () => subscription.remove();
-  }, []);
 }
 
 function OverlayContent({ label, position, onClose, style, children }: Props) {
