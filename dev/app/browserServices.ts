@@ -3,6 +3,7 @@ import * as indexedDb from 'idb-keyval';
 import type { FileSharing, Services } from '../../src/device/services';
 import type { KeyValueStore, TokenStore } from '../../src/device/storage';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserReminders } from './browserReminders';
 
 const CREDENTIALS_KEY = 'credentials';
 
@@ -52,5 +53,6 @@ export const browserServices: Omit<Services, 'api'> = {
   keyValueStore,
   tokenStore,
   files,
+  reminders: browserReminders,
   DateTimePicker: BrowserDateTimePicker,
 };

@@ -4,6 +4,7 @@ import { App } from '../../App';
 import { createHttpClient } from '../../src/api/httpClient';
 import { nativeServices } from '../../src/device/nativeServices';
 import { browserServices } from './browserServices';
+import { localBilling } from './localBilling';
 
 declare global {
   /** Set by browser tests, which share one build and start their own servers. */
@@ -13,4 +14,4 @@ declare global {
 const api = createHttpClient(globalThis.STAMPROLL_API_URL ?? process.env.EXPO_PUBLIC_API_URL ?? '');
 const deviceServices = Platform.OS === 'web' ? browserServices : nativeServices;
 
-registerRootComponent(() => <App api={api} {...deviceServices} />);
+registerRootComponent(() => <App api={api} billing={localBilling} {...deviceServices} />);

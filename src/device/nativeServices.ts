@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeFileSharing } from './nativeFileSharing';
+import { nativeReminders } from './nativeReminders';
 import { secureTokenStore } from './secureTokenStore';
 import type { Services } from './services';
 
@@ -9,4 +10,5 @@ export const nativeServices: Omit<Services, 'api'> = {
   tokenStore: secureTokenStore,
   DateTimePicker: NativeDateTimePicker,
   files: nativeFileSharing,
+  reminders: nativeReminders,
 };

@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { ApiClient } from '../api/apiClient';
 import { createRequiredContext } from '../hooks/createRequiredContext';
+import type { Billing } from './billing';
+import type { Reminders } from './reminders';
 import type { KeyValueStore, TokenStore } from './storage';
 
 export interface DateTimePickerProps {
@@ -33,6 +35,9 @@ export interface Services {
   tokenStore: TokenStore;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   files: FileSharing;
+  reminders: Reminders;
+  /** Without it, the app has no Plan screen. */
+  billing?: Billing;
 }
 
 export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext');

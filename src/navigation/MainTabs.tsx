@@ -5,6 +5,7 @@ import { InsightsScreen } from '../screens/Insights/InsightsScreen';
 import { MembersScreen } from '../screens/Members/MembersScreen';
 import type { TabRoutes } from '../screens/routes';
 import { StudioScreen } from '../screens/Settings/StudioScreen';
+import { useReminderTaps } from '../screens/Settings/useReminderTaps';
 import { TemplatesScreen } from '../screens/Templates/TemplatesScreen';
 import { useIsOwner } from '../store/hooks';
 import { FloatingTabBar } from './FloatingTabBar';
@@ -13,6 +14,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function MainTabs() {
   const isOwner = useIsOwner();
+  useReminderTaps();
   return (
     <HasTabBarContext value>
       <Tab.Navigator

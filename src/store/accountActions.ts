@@ -1,10 +1,13 @@
+import isEqual from 'lodash/isEqual';
 import { z } from 'zod';
 import type { Account, SignInResponse } from '../../domain/api/account';
 import type { StudioDetails } from '../../domain/schemas/studio';
-import { ApiError } from '../api/apiClient';
+import { ApiError, type ApiRequest } from '../api/apiClient';
 import { sendRequest } from '../api/sendRequest';
 import { parseStoredJson } from '../device/storage';
 import { activateCredentials, saveCredentials } from '../sync/credentials';
+import { syncNow } from '../sync/syncNow';
+import { selectPendingCount } from './selectors';
 import type { AppThunk } from './types';
 
 const credentialsSchema = z.object({
@@ -41,21 +44,30 @@ export function refreshAccount(): AppThunk {
   return async (dispatch, getState) => {
     const token = getState().auth.credentials?.token;
     const account = await dispatch(sendRequest<Account>({ method: 'GET', path: '/me' }));
-    if (token && token === getState().auth.credentials?.token)
+    const { credentials } = getState().auth;
+    if (token && token === credentials?.token && !isEqual(credentials, { token, account }))
       await dispatch(saveCredentials({ token, account }));
   };
 }
 
-export function createStudio(details: StudioDetails): AppThunk {
+function startMembership(request: ApiRequest): AppThunk {
   return async (dispatch) => {
     try {
-      await dispatch(sendRequest({ method: 'POST', path: '/studios', body: details }));
+      await dispatch(sendRequest(request));
     } catch (error) {
-      // The studio exists already if the response to an earlier attempt was lost.
+      // The membership exists already if the response to an earlier attempt was lost.
       if (!(error instanceof ApiError && error.code === 'has_studio')) throw error;
     }
     await dispatch(refreshAccount());
   };
+}
+
+export function createStudio(details: StudioDetails): AppThunk {
+  return startMembership({ method: 'POST', path: '/studios', body: details });
+}
+
+export function joinStudio(studioId: string): AppThunk {
+  return startMembership({ method: 'POST', path: '/team/join', body: { studioId } });
 }
 
 /** Deletes the cache. The queue stays stored and is sent when the same user signs in again. */
@@ -68,6 +80,15 @@ export function signOut(): AppThunk {
     );
     await dispatch(saveCredentials(null));
     await storage?.cache.clear();
+  };
+}
+
+export function signOutEverywhere(): AppThunk {
+  return async (dispatch) => {
+    await dispatch(
+      sendRequest({ method: 'POST', path: '/auth/sign-out', body: { allDevices: true } }),
+    );
+    await dispatch(signOut());
   };
 }
 
@@ -85,5 +106,33 @@ export function forgetStudio(): AppThunk {
     );
     await storage?.cache.clear();
     await storage?.queue.save([]);
+  };
+}
+
+/** Sends the queue first, because the server accepts no write after `request`. */
+function endMembership(request: ApiRequest): AppThunk {
+  return async (dispatch, getState, { runtime }) => {
+    if (selectPendingCount(getState()) > 0) await dispatch(syncNow());
+    if (selectPendingCount(getState()) > 0) throw new ApiError(0, 'unsent_writes');
+    // The mutex keeps a concurrent sync from reporting the user's own action as lost access.
+    await runtime.mutex.runExclusive(async () => {
+      await dispatch(sendRequest(request));
+      await dispatch(forgetStudio());
+    });
+  };
+}
+
+export function leaveStudio(): AppThunk {
+  return endMembership({ method: 'POST', path: '/team/leave', body: {} });
+}
+
+export function deleteStudio(name: string): AppThunk {
+  return endMembership({ method: 'POST', path: '/studios/delete', body: { name } });
+}
+
+export function closeAccount(): AppThunk {
+  return async (dispatch) => {
+    await dispatch(endMembership({ method: 'DELETE', path: '/me' }));
+    await dispatch(saveCredentials(null));
   };
 }

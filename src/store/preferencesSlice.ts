@@ -1,14 +1,21 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
+import { REMINDER_LEAD_MINUTES } from '../../domain/reminders';
 import { parseStoredJson } from '../device/storage';
 import { ACCENT_NAMES } from '../theme/colors';
 import type { AppThunk } from './types';
 
 const STORAGE_KEY = 'preferences';
 
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
 const preferencesSchema = z.object({
-  appearance: z.enum(['system', 'light', 'dark']).catch('system'),
+  appearance: z.enum(APPEARANCES).catch('system'),
   accent: z.enum(ACCENT_NAMES).catch('indigo'),
+  remindersEnabled: z.boolean().catch(false),
+  reminderLeadMinutes: z.literal(REMINDER_LEAD_MINUTES).catch(30),
+  /** The studio whose first-run checklist was completed or dismissed. */
+  hiddenChecklistStudioId: z.string().nullable().catch(null),
 });
 
 /** Settings of this phone, independent of the account. */

@@ -1,14 +1,11 @@
 import { createEmail } from '../support/testServer';
 import { expect, expectAccessible, getButton, getField, test } from './fixtures';
+import { signInWithCode } from './signIn';
 
 test('a new user signs in and creates a studio', async ({ openApp, server }) => {
   const email = createEmail();
   const page = await openApp();
-  await getField(page, 'E-mail').fill(email);
-  await getButton(page, 'Send code').click();
-  await getField(page, 'Code').waitFor();
-  await getField(page, 'Code').fill(server.inbox.getLatestCode(email));
-  await getButton(page, 'Sign in').click();
+  await signInWithCode(page, server, email);
   await getButton(page, 'Create studio').click();
   await page.emulateMedia({ colorScheme: 'dark' });
   await page.waitForTimeout(300);

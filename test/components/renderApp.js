@@ -5,6 +5,16 @@ import { createMemoryKeyValueStore, createMemoryTokenStore } from '../support/me
 
 configure({ asyncUtilTimeout: 15_000 });
 
+export function createMockReminders() {
+  return {
+    hasPermission: jest.fn(async () => true),
+    requestPermission: jest.fn(async () => true),
+    openSystemSettings: jest.fn(async () => undefined),
+    replaceAll: jest.fn(async () => undefined),
+    subscribeToTaps: jest.fn(() => jest.fn()),
+  };
+}
+
 /** Renders the whole app on the fake API. A null `role` starts signed out. */
 export async function renderApp({ api = new FakeApi(), role = 'owner', ...overrides } = {}) {
   const services = {
@@ -13,6 +23,7 @@ export async function renderApp({ api = new FakeApi(), role = 'owner', ...overri
     tokenStore: createMemoryTokenStore(role && api.getCredentials(role)),
     DateTimePicker: () => null,
     files: { pickFile: jest.fn(), shareFile: jest.fn(), shareText: jest.fn() },
+    reminders: createMockReminders(),
     ...overrides,
   };
   render(<App {...services} />);

@@ -1,1 +1,207 @@
-export const settings = {};
+export const settings = {
+  version: 'Stamproll {{version}}',
+  sections: {
+    studio: 'Your studio',
+    data: 'Data',
+    reminders: 'Reminders',
+    appearance: 'Appearance',
+    account: 'Account',
+  },
+  rows: {
+    attention: 'Needs attention',
+    booking: 'Online booking',
+    bookingOn: 'On · clients can book published sessions',
+    bookingOff: 'Off',
+    teamSize_zero: 'Invite an assistant',
+    teamSize_one: '{{count}} assistant',
+    teamSize_other: '{{count}} assistants',
+    import: 'Import members',
+    importHint: 'From a spreadsheet or a list',
+    export: 'Export data',
+    exportHint: 'For your accounts or as a backup',
+    signedIn: 'Signed in as',
+  },
+  help: {
+    title: 'About the Studio tab',
+    studio: {
+      title: 'Your studio',
+      text: 'Its details, online booking and team are shared by every phone. Only you can change them.',
+    },
+    assistant: {
+      title: 'You are an assistant',
+      text: 'You check people in, take class payments and keep notes. The owner looks after the rest.',
+    },
+    phone: {
+      title: 'Just this phone',
+      text: 'Reminders and appearance change nothing for anyone else.',
+    },
+    lostPhone: {
+      title: 'Lost a phone?',
+      text: 'Sign out on all devices. It can then no longer fetch or change anything.',
+    },
+  },
+  details: {
+    title: 'Studio details',
+    editLabel: 'Studio details: {{name}}',
+    currencyHint: 'It can change until the first payment is recorded.',
+    currencyFixedHint: 'Fixed, because payments have been recorded in it.',
+    timeZoneHint: 'Every time in the diary and in reports is in this zone.',
+    timeZoneWarning:
+      'Sessions already in the diary keep their moment, so their clock times may change.',
+  },
+  reminders: {
+    title: 'Class reminders',
+    hint: 'A notification before each session',
+    lead: 'How long before',
+    minutes: '{{count}} min',
+    hours_one: '{{count}} hour',
+    hours_other: '{{count}} hours',
+    startsAt: 'Starts at {{time}}',
+    blockedTitle: 'Notifications are off',
+    blockedMessage: 'Allow notifications for Stamproll in your phone’s settings to get reminders.',
+    openSettings: 'Open settings',
+    failed: 'Class reminders couldn’t be updated on this phone.',
+  },
+  appearance: {
+    theme: 'Theme',
+    themes: { system: 'System', light: 'Light', dark: 'Dark' },
+    accent: 'Accent colour',
+    accents: { indigo: 'Indigo', harbour: 'Harbour', orchid: 'Orchid', slate: 'Slate' },
+  },
+  storage: {
+    title: 'What is stored and where',
+    phone: 'On this phone',
+    server: 'On the Stamproll server',
+    elsewhere: 'Anywhere else',
+    cache: {
+      title: 'What a class needs',
+      text: 'Members, their cards and dues, and the diary two weeks either side of today. Signing out removes them.',
+    },
+    queue: {
+      title: 'Changes not sent yet',
+      text: 'They stay until the server has them, even if you close the app or sign out.',
+    },
+    token: {
+      title: 'Your sign-in',
+      text: 'Kept in the phone’s secure storage, and left out of its backups.',
+    },
+    records: {
+      title: 'The studio’s full history',
+      text: 'Members, notes, sessions, bookings, payments and stamp cards, until the owner deletes them. Only the team can open them in the app.',
+    },
+    account: {
+      title: 'Your e-mail address',
+      text: 'To sign you in, until you close your account. There is no password.',
+    },
+    booking: {
+      title: 'The booking page',
+      text: 'When it is on, it shows published sessions and free places. It never shows who is coming.',
+    },
+    mail: {
+      title: 'E-mail',
+      text: 'Sign-in codes, invitations and booking messages pass through a mail service.',
+    },
+    tracking: {
+      title: 'No adverts, tracking or bank details',
+      text: 'A card payment is only a note that someone paid by card.',
+    },
+  },
+  team: {
+    title: 'Team',
+    active: 'On the team',
+    invited: 'Invited',
+    invitedOn: 'Invited {{date}}',
+    emptyTitle: 'Someone covering a class?',
+    emptyMessage:
+      'An assistant checks people in and takes class payments on their own phone. They can’t see Insights or delete anything.',
+    invite: 'Invite an assistant',
+    inviteHint: 'They join by signing in with this address.',
+    email: 'E-mail',
+    name: 'Name (optional)',
+    nameHint: 'Shows who took a payment, in takings and activity.',
+    send: 'Send invitation',
+    sent: 'Invitation sent to {{email}}.',
+    resend: 'Send again',
+    rename: 'Change name',
+    withdraw: {
+      action: 'Withdraw invitation',
+      title: 'Withdraw the invitation to {{name}}?',
+      message: 'Signing in with that address will no longer join your studio.',
+      done: 'Invitation to {{name}} withdrawn.',
+    },
+    remove: {
+      action: 'Remove from team',
+      title: 'Remove {{name}}?',
+      message:
+        'Their access ends at once, and what they recorded stays. If they have been working with no signal, let their phone catch up first.',
+      done: '{{name}} is no longer on the team.',
+    },
+    help: {
+      title: 'About your team',
+      allowed: {
+        title: 'What assistants do',
+        text: 'They check in, take class payments, add walk-ins, close sessions and keep members’ notes.',
+      },
+      denied: {
+        title: 'What stays with you',
+        text: 'Insights, templates, the timetable, card sales, settling dues and deleting anything.',
+      },
+      joining: {
+        title: 'One studio at a time',
+        text: 'Someone who already belongs to a studio stays there. Your invitation waits until they leave it.',
+      },
+    },
+  },
+  leave: {
+    action: 'Leave this studio',
+    title: 'Leave {{name}}?',
+    message:
+      'Its records are removed from this phone, and what you recorded stays with the studio. You can then start your own.',
+    refused_one: '{{count}} entry under Needs attention was never saved. Pass it on first.',
+    refused_other: '{{count}} entries under Needs attention were never saved. Pass them on first.',
+    done: 'You have left {{name}}.',
+  },
+  deleteStudio: {
+    action: 'Delete studio',
+    warning: 'Deleting a studio can’t be undone.',
+    records: {
+      title: 'Every record is erased',
+      text: 'Members, sessions, bookings, payments, dues and stamp cards.',
+    },
+    booking: {
+      title: 'The booking page closes',
+      text: 'Clients who have booked are not told, so cancel their sessions first.',
+    },
+    team: {
+      title: 'Your team loses access',
+      text: 'Their phones drop their copies when they next connect.',
+    },
+    exportTitle: 'Keep a copy first',
+    exportMessage: 'You may need your payment records for your tax return.',
+    export: 'Export everything',
+    proceed: 'Continue to delete',
+    confirmTitle: 'Delete this studio?',
+    confirm: 'Delete studio and all its data',
+    done: '{{name}} has been deleted.',
+    beforeClosingTitle: 'Delete your studio first',
+    beforeClosingMessage:
+      'A studio can’t be left without its owner. Once it is deleted, you can close your account.',
+  },
+  plan: {
+    title: 'Plan',
+    current: 'Your plan',
+    others: 'Other plans',
+    choose: 'Choose {{name}}',
+    restore: 'Restore purchases',
+    changed: 'Your plan is {{name}}.',
+  },
+  checklist: {
+    title: 'Get set up',
+    progress: '{{done}} of {{total}} done',
+    hide: 'Hide this checklist',
+    stepDone: '{{step}}: done',
+    template: 'Make a class template',
+    session: 'Put a session in the diary',
+    members: 'Bring in your members',
+  },
+};

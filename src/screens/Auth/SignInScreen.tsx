@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { AuthLayout } from './AuthLayout';
 import { SignInForm } from './SignInForm';
+import { WelcomeBenefits } from './WelcomeBenefits';
 
-export function SignInScreen() {
+export function SignInScreen({ initialEmail }: { initialEmail?: string }) {
   const { t } = useTranslation();
   return (
     <AuthLayout title={t('common.appName')} message={t('auth.tagline')}>
-      <SignInForm />
+      <SignInForm initialEmail={initialEmail} introduction={<WelcomeBenefits />} />
     </AuthLayout>
   );
 }

@@ -10,10 +10,14 @@ export const CURRENCY_OPTIONS = currencies.map(({ code, currency }) => ({
   label: `${code} · ${currency}`,
 }));
 
+export function formatTimeZone(name: string): string {
+  return name.replace(/_/g, ' ');
+}
+
 export const TIME_ZONE_OPTIONS = [
   ...rawTimeZones.map(({ name, countryName, mainCities }) => ({
     value: name,
-    label: name.replace(/_/g, ' '),
+    label: formatTimeZone(name),
     detail: [countryName, ...mainCities].join(', '),
   })),
   { value: 'UTC', label: 'UTC' },

@@ -1,5 +1,53 @@
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+import { HelpButton } from '../../components/HelpButton';
 import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Text } from '../../components/Text';
+import { useIsOwner } from '../../store/hooks';
+import { AccountSection } from './AccountSection';
+import { AppearanceSection } from './AppearanceSection';
+import { AttentionRow } from './AttentionRow';
+import { DataSection } from './DataSection';
+import { ManagementSection } from './ManagementSection';
+import { RemindersSection } from './RemindersSection';
+import { StudioPanel } from './StudioPanel';
+
+function StudioHelp() {
+  const { t } = useTranslation();
+  const topics = [
+    { name: useIsOwner() ? 'studio' : 'assistant', icon: 'storefront' },
+    { name: 'phone', icon: 'appearance' },
+    { name: 'lostPhone', icon: 'devices' },
+  ] as const;
+  return (
+    <HelpButton
+      title={t('settings.help.title')}
+      tips={topics.map(({ name, icon }) => ({
+        icon,
+        ...t(`settings.help.${name}`, { returnObjects: true }),
+      }))}
+    />
+  );
+}
 
 export function StudioScreen() {
-  return <Screen title="Studio" />;
+  const { t } = useTranslation();
+  const isOwner = useIsOwner();
+  return (
+    <Screen title={t('common.tab.Studio')} actions={<StudioHelp />}>
+      <ScrollContent testID="studio-settings">
+        <StudioPanel />
+        <AttentionRow />
+        {isOwner && <ManagementSection />}
+        <DataSection />
+        <RemindersSection />
+        <AppearanceSection />
+        <AccountSection />
+        <Text variant="caption" color="muted" align="center">
+          {t('settings.version', { version: Constants.expoConfig?.version })}
+        </Text>
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -1,3 +1,7 @@
 export type SettingsRoutes = {
+  DeleteStudio: undefined;
+  Plan: undefined;
+  StoredData: undefined;
+  StudioDetails: undefined;
   Team: undefined;
 };
