@@ -14,3 +14,8 @@ export function createTextMatcher(query: string): (normalizedText: string) => bo
   const words = normalizeText(query).split(' ');
   return (normalizedText) => words.every((word) => normalizedText.includes(word));
 }
+
+/** Replaces each run of white space and control characters with one space. */
+export function toSingleLine(text: string): string {
+  return text.replace(/[\s\0-\x1f\x7f-\x9f]+/g, ' ').trim();
+}

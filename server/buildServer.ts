@@ -9,6 +9,7 @@ import { registerErrorHandlers } from './http/errors';
 import { createLoggerOptions, type LogOptions } from './http/logging';
 import type { Server } from './http/server';
 import { createMailer } from './mail/mailer';
+import { registerOutboxWorker } from './mail/outboxWorker';
 import { registerPruning } from './pruning';
 import { registerRoutes } from './routes';
 
@@ -40,13 +41,21 @@ export async function buildServer({
   await configure?.(server);
   await server.register(helmet, {
     contentSecurityPolicy: {
-      directives: { upgradeInsecureRequests: settings.publicUrl.startsWith('https:') ? [] : null },
+      directives: {
+        fontSrc: ["'self'"],
+        scriptSrc: ["'none'"],
+        styleSrc: ["'unsafe-inline'"],
+        upgradeInsecureRequests: settings.publicUrl.startsWith('https:') ? [] : null,
+      },
     },
+    // The URL of a cancel page holds its token.
+    referrerPolicy: { policy: 'no-referrer' },
   });
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await server.register(rateLimit, { global: false });
   registerAccessControl(server, context);
   await registerRoutes(server, context);
+  registerOutboxWorker(server, context);
   registerPruning(server, context);
   return server;
 }

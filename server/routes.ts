@@ -1,4 +1,6 @@
 import { registerAuthRoutes } from './auth/routes';
+import { registerBookingPageRoutes } from './booking/page/routes';
+import { registerBookingRoutes } from './booking/routes';
 import type { ServerContext } from './context';
 import { registerHealthRoute } from './http/health';
 import type { Server } from './http/server';
@@ -10,6 +12,8 @@ type RegisterRoutes = (server: Server, context: ServerContext) => void | Promise
 
 const FEATURES: RegisterRoutes[] = [
   registerAuthRoutes,
+  registerBookingPageRoutes,
+  registerBookingRoutes,
   registerHealthRoute,
   registerStudioRoutes,
   registerSyncRoutes,

@@ -1,7 +1,8 @@
-import type { Generated } from 'kysely';
+import type { Generated, JSONColumnType } from 'kysely';
 import type { WriteResult } from '../../domain/api/sync';
 import type { Collection, Instant, RecordTypes } from '../../domain/records';
 import type { RefusalCode } from '../../domain/writes/refusal';
+import type { BookingMail } from '../booking/mail/bookingMail';
 
 /** Each collection is a table of its records, marked with the revision of their last change. */
 type RecordTables = { [C in Collection]: RecordTypes[C] & { revision: number } };
@@ -17,6 +18,16 @@ export interface Tables extends RecordTables {
     windowStartedAt: Instant;
   };
   authTokens: { tokenHash: string; userId: string; lastUsedAt: Instant };
+  cancelTokens: { tokenHash: string; studioId: string; bookingId: string };
+  mailOutbox: {
+    id: Generated<number>;
+    studioId: string;
+    memberId: string;
+    content: JSONColumnType<BookingMail>;
+    attemptCount: Generated<number>;
+    nextAttemptAt: Instant;
+    expiresAt: Instant;
+  };
   revisions: {
     studioId: string;
     revision: number;

@@ -1,15 +1,15 @@
 import type { ChangeSet, Instant, Studio } from '../../domain/records';
 import { createNoStudioError } from '../auth/access';
+import { saveWithNotices } from '../booking/mail/saveWithNotices';
 import type { Clock, ServerContext } from '../context';
 import type { Database } from '../db/database';
-import { saveChanges } from '../db/saveChanges';
 
 /** A transaction that holds one studio's row lock. */
 export interface StudioChange {
   trx: Database;
   studio: Studio;
   now: Instant;
-  /** Stores the changes as a new revision, which phones then pull. */
+  /** Stores the changes as a new revision, which phones then pull, and notifies booked clients. */
   save: (changeSet: ChangeSet) => Promise<void>;
 }
 
@@ -27,7 +27,7 @@ export async function lockStudio(
   if (!row) throw createNoStudioError();
   const { revision, ...studio } = row;
   const now = getNow();
-  return { trx, studio, now, save: (changeSet) => saveChanges(trx, studioId, changeSet, now) };
+  return { trx, studio, now, save: (changeSet) => saveWithNotices(trx, studio, changeSet, now) };
 }
 
 /** Every change to a studio's records runs here, so that its revisions commit in order. */

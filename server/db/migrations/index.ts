@@ -2,6 +2,7 @@ import { sql, type Migration } from 'kysely';
 import { ACCOUNTS_SQL } from './001-accounts';
 import { RECORDS_SQL } from './002-records';
 import { SYNC_SQL } from './003-sync';
+import { BOOKING_MAIL_SQL } from './004-booking-mail';
 
 function createMigration(statements: string): Migration {
   return {
@@ -16,4 +17,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': createMigration(ACCOUNTS_SQL),
   '002-records': createMigration(RECORDS_SQL),
   '003-sync': createMigration(SYNC_SQL),
+  '004-booking-mail': createMigration(BOOKING_MAIL_SQL),
 };

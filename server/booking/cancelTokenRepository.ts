@@ -1,0 +1,23 @@
+import { hashSecret } from '../auth/secrets';
+import type { Database } from '../db/database';
+import type { BookingKey } from './bookingRepository';
+
+/** Stores only hashes. The tokens are in no record, so they never reach a phone. */
+export async function saveCancelTokens(
+  trx: Database,
+  studioId: string,
+  entries: readonly { bookingId: string; cancelToken: string | null }[],
+): Promise<void> {
+  const rows = entries.flatMap(({ bookingId, cancelToken }) =>
+    cancelToken ? { studioId, bookingId, tokenHash: hashSecret(cancelToken) } : [],
+  );
+  if (rows.length > 0) await trx.insertInto('cancelTokens').values(rows).execute();
+}
+
+export function findBookingKey(db: Database, token: string): Promise<BookingKey | undefined> {
+  return db
+    .selectFrom('cancelTokens')
+    .select(['studioId', 'bookingId'])
+    .where('tokenHash', '=', hashSecret(token))
+    .executeTakeFirst();
+}
