@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import type { Money, Payment } from './records';
+import type { Instant, Money, Payment } from './records';
 import type { RecordReader } from './store/recordReader';
 
 export interface DueAllocation {
@@ -20,12 +20,26 @@ export function isFullySettled(payment: Payment): boolean {
   return isCoveredBySettlement(payment) && getOutstandingAmount(payment) === 0;
 }
 
+/**
+ * Matches the payments that belong to no check-in or card sale: a settlement, an imported debt,
+ * and cash or card that a merge took off its class.
+ */
+export function isVoidable(payment: Payment): boolean {
+  if (payment.kind === 'cardSale' || payment.attendanceId !== null) return false;
+  return !isCoveredBySettlement(payment);
+}
+
+/** A class is owed from its start, whenever it was marked as due. */
+export function getDueDate(due: Payment): Instant {
+  return due.sessionStartsAt ?? due.createdAt;
+}
+
 /** Lists the member's dues that are not fully settled, oldest first. */
 export function listOpenDues(records: RecordReader, memberId: string): Payment[] {
   const openDues = records
     .listBy('paymentsByMember', memberId)
     .filter((payment) => getOutstandingAmount(payment) > 0);
-  return sortBy(openDues, [(due) => due.sessionStartsAt ?? due.createdAt, 'createdAt', 'id']);
+  return sortBy(openDues, [getDueDate, 'createdAt', 'id']);
 }
 
 /** Distributes `amount` over `dues` in order, giving each at most `getLimit(due)`. */

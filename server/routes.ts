@@ -4,6 +4,7 @@ import { registerBookingRoutes } from './booking/routes';
 import type { ServerContext } from './context';
 import { registerHealthRoute } from './http/health';
 import type { Server } from './http/server';
+import { registerMemberRoutes } from './members/routes';
 import { registerStudioRoutes } from './studios/routes';
 import { registerSyncRoutes } from './sync/routes';
 import { registerTeamRoutes } from './team/routes';
@@ -15,6 +16,7 @@ const FEATURES: RegisterRoutes[] = [
   registerBookingPageRoutes,
   registerBookingRoutes,
   registerHealthRoute,
+  registerMemberRoutes,
   registerStudioRoutes,
   registerSyncRoutes,
   registerTeamRoutes,

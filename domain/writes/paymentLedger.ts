@@ -59,17 +59,11 @@ export function rebalanceDues(
   }
 }
 
-function isListedInSettlement({ draft }: WriteContext, due: Payment): boolean {
-  return draft
-    .listBy('paymentsByMember', due.memberId)
-    .some((payment) => payment.settlesPaymentIds.includes(due.id));
-}
-
 /**
  * Replaces `previous` with `next` for one member; either may be absent. Every payment is added and
  * removed here, which keeps stamps, the due balance and settled amounts consistent.
  */
-export function replacePayment(
+export function updateLedger(
   context: WriteContext,
   previous: Payment | undefined,
   next: Payment | undefined,
@@ -78,14 +72,6 @@ export function replacePayment(
   if (previous) {
     draft.delete('payments', previous.id);
     recordStampMovement(context, previous, 'refund');
-    if (isCoveredBySettlement(previous) && isListedInSettlement(context, previous)) {
-      addReview(context, 'settledDueChanged', {
-        memberId: previous.memberId,
-        subject: previous,
-        payment: previous,
-        replacement: next,
-      });
-    }
   }
   if (next) {
     draft.put('payments', next);
@@ -98,6 +84,35 @@ export function replacePayment(
   const dueBalance = member.dueBalance - getDueBalanceEffect(previous) + getDueBalanceEffect(next);
   draft.patch('members', member.id, { dueBalance });
   rebalanceDues(context, member.id, previous?.settlesPaymentIds);
+}
+
+/** False for a due that only earlier credit covers: removing that due just restores the credit. */
+function isPaidBySettlement({ draft }: WriteContext, due: Payment): boolean {
+  if (!isCoveredBySettlement(due)) return false;
+  return draft
+    .listBy('paymentsByMember', due.memberId)
+    .filter((payment) => payment.kind === 'settlement')
+    .some(
+      ({ settlesPaymentIds, createdAt }) =>
+        settlesPaymentIds.includes(due.id) || createdAt > due.createdAt,
+    );
+}
+
+/** Updates the ledger, and adds a review if `previous` is a due that the member has paid. */
+export function replacePayment(
+  context: WriteContext,
+  previous: Payment | undefined,
+  next: Payment | undefined,
+): void {
+  if (previous && isPaidBySettlement(context, previous)) {
+    addReview(context, 'settledDueChanged', {
+      memberId: previous.memberId,
+      subject: previous,
+      payment: previous,
+      replacement: next,
+    });
+  }
+  updateLedger(context, previous, next);
 }
 
 export function addPayment(context: WriteContext, fields: PaymentFields): void {

@@ -1,4 +1,4 @@
-import { allocateToDues, listOpenDues } from '../../dues';
+import { allocateToDues, isVoidable, listOpenDues } from '../../dues';
 import { assertNotDeleted, requireMember, type WriteContext } from '../context';
 import { addPayment, removePayment } from '../paymentLedger';
 import { RefusalError } from '../refusal';
@@ -20,6 +20,6 @@ export function addSettlement(
 export function voidSettlement(context: WriteContext, id: string): void {
   const payment = context.draft.get('payments', id);
   if (!payment) return;
-  if (payment.kind !== 'settlement') throw new RefusalError('invalid');
+  if (!isVoidable(payment)) throw new RefusalError('invalid');
   removePayment(context, payment);
 }
