@@ -1,4 +1,5 @@
 export type MembersRoutes = {
   MemberProfile: { memberId: string };
   MemberEditor: { memberId?: string };
+  MergeMembers: { memberId: string };
 };

@@ -1,0 +1,35 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getFullName } from '../../../../domain/members';
+import type { Member } from '../../../../domain/records';
+import { joinDetails } from '../../../hooks/useFormat';
+import { BalancePill } from '../dues/BalancePill';
+import { PersonCard } from './PersonCard';
+
+interface Props {
+  member: Member;
+  stampCount: number;
+  isLowOnStamps: boolean;
+  onPress: (memberId: string) => void;
+}
+
+export const MemberRow = memo(function MemberRow({
+  member,
+  stampCount,
+  isLowOnStamps,
+  onPress,
+}: Props) {
+  const { t } = useTranslation();
+  return (
+    <PersonCard
+      name={getFullName(member)}
+      detail={joinDetails(
+        member.archived && t('members.archived'),
+        t('members.stampsLeft', { count: stampCount }),
+      )}
+      detailColor={isLowOnStamps ? 'warning' : 'secondary'}
+      trailing={member.dueBalance !== 0 && <BalancePill dueBalance={member.dueBalance} />}
+      onPress={() => onPress(member.id)}
+    />
+  );
+});
