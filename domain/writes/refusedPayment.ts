@@ -30,9 +30,13 @@ export function getWritePayment(pendingWrite: PendingWrite): WritePayment | null
   return null;
 }
 
+export function getFirstAttemptId(write: PendingWrite): string {
+  return write.retryOf ?? write.id;
+}
+
 /** All retries of one write share one review. */
 export function getRefusalReviewId(write: PendingWrite): string {
-  return deriveId(write.retryOf ?? write.id, 'review/paymentRefused');
+  return deriveId(getFirstAttemptId(write), 'review/paymentRefused');
 }
 
 /** Adds a review if the refused write records cash or card, because that money was really taken. */
@@ -44,16 +48,19 @@ export function reportRefusedPayment(
   const { draft, author, at } = context;
   const payment = getWritePayment(write);
   if (!payment || !isMoneyMethod(payment.method)) return;
+  const id = getRefusalReviewId(write);
+  // A refused retry must not reopen a review that the owner has resolved.
+  if (draft.get('reviews', id)) return;
   const session = draft.get('sessions', payment.sessionId ?? null);
   addReview(context, 'paymentRefused', {
-    id: getRefusalReviewId(write),
+    id,
     memberId: draft.get('members', payment.memberId)?.id ?? null,
     subject: session
       ? getSessionSubject(session)
       : { ...NO_SUBJECT, title: payment.cardName ?? null },
     payment: {
       ...payment,
-      id: write.id,
+      id: getFirstAttemptId(write),
       stampCardId: null,
       createdAt: at,
       createdBy: author.userId,

@@ -3,6 +3,13 @@ import { ApiError, type ApiClient, type ApiRequest } from './apiClient';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
+/** Codes for error responses without the API's JSON body, such as those of a reverse proxy. */
+const FALLBACK_CODES: Record<number, string> = {
+  401: 'unauthorized',
+  413: 'too_large',
+  429: 'rate_limited',
+};
+
 function buildUrl(baseUrl: string, { path, query = {} }: ApiRequest): string {
   const parameters = new URLSearchParams();
   for (const [name, value] of Object.entries(query)) {
@@ -26,9 +33,14 @@ function buildRequestInit({ method, body, token, studioId }: ApiRequest): Reques
   };
 }
 
+async function readError(response: Response): Promise<ApiError> {
+  const body = (await response.json().catch(() => null)) as Partial<ErrorResponse> | null;
+  const code = body?.code ?? FALLBACK_CODES[response.status];
+  return code ? new ApiError(response.status, code) : new ApiError(0, 'unreachable');
+}
+
 async function readResponse(response: Response, { responseType }: ApiRequest): Promise<unknown> {
-  if (!response.ok)
-    throw new ApiError(response.status, ((await response.json()) as ErrorResponse).code);
+  if (!response.ok) throw await readError(response);
   if (response.status === 204) return null;
   return responseType === 'bytes' ? new Uint8Array(await response.arrayBuffer()) : response.json();
 }

@@ -20,7 +20,8 @@ export function sendRequest<T>(request: ApiRequest): AppThunk<Promise<T>> {
       if (error instanceof ApiError) {
         dispatch(reachabilityChanged(error.status !== 0));
         const isCurrentToken = getState().auth.credentials?.token === token;
-        if (error.code === 'unauthorized' && isCurrentToken) dispatch(signInExpired());
+        const isTokenRefused = error.status === 401 && error.code !== 'wrong_code';
+        if (isTokenRefused && isCurrentToken) dispatch(signInExpired());
       }
       throw error;
     }

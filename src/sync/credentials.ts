@@ -1,29 +1,49 @@
 import isEqual from 'lodash/isEqual';
 import { serverApi } from '../api/serverApi';
+import type { KeyValueStore } from '../device/storage';
 import { credentialsChanged, type Credentials } from '../store/authSlice';
 import { dataChanged, EMPTY_DATA, type DataState } from '../store/dataReducer';
 import { toAuthor } from '../store/selectors';
 import type { AppThunk } from '../store/types';
 import { replayQueue } from './replayQueue';
-import { createStudioStorage, type StudioStorage } from './studioStorage';
+import { createStudioStorage, listStoredStudioIds, type StudioStorage } from './studioStorage';
 
 async function loadData(storage: StudioStorage): Promise<DataState> {
   // An unreadable cache is fetched again. An unreadable queue is an error, never an empty queue.
-  const [cache, storedQueue] = await Promise.all([
-    storage.cache.load().catch(() => null),
-    storage.queue.load(),
-  ]);
-  if (!cache) return { ...EMPTY_DATA, queue: storedQueue };
+  const cache = await storage.cache.load().catch(() => null);
+  const queue = await storage.queue.load(cache?.confirmedWriteIds ?? []);
+  if (!cache) return { ...EMPTY_DATA, queue };
 
-  const confirmedWriteIds = new Set(cache.confirmedWriteIds);
-  const queue = storedQueue.filter(({ write }) => !confirmedWriteIds.has(write.id));
   const view = replayQueue(cache.records, queue, storage.author);
   return { ...EMPTY_DATA, confirmed: cache.records, position: cache.position, queue, view };
 }
 
-/** Switches to the cache and queue of the user and studio in `credentials`. */
-export function activateCredentials(credentials: Credentials | null): AppThunk {
-  return async (dispatch, _getState, { runtime, keyValueStore }) => {
+/**
+ * A user who was removed while signed out, or with an expired token, never receives `no_studio`.
+ * If the phone holds data of such a studio, returns credentials whose access to it has ended.
+ */
+async function detectEndedAccess(
+  store: KeyValueStore,
+  credentials: Credentials,
+): Promise<Credentials> {
+  const { token, account } = credentials;
+  const studioIds = await listStoredStudioIds(store, account.userId);
+  const studioId = studioIds.find((id) => id !== account.membership?.studioId);
+  if (studioId === undefined) return credentials;
+
+  const membership = { studioId, role: 'assistant' } as const;
+  const storage = createStudioStorage(store, { userId: account.userId, ...membership });
+  const { queue, position } = await loadData(storage);
+  await storage.cache.clear();
+  if (queue.length === 0 && position === null) return credentials;
+  return { token, account: { ...account, membership }, hasAccessEnded: true };
+}
+
+/** Switches to the cache and queue of the user and studio in `requested`. */
+export function activateCredentials(requested: Credentials | null): AppThunk {
+  return async (dispatch, getState, { runtime, keyValueStore }) => {
+    const isNewToken = requested !== null && requested.token !== getState().auth.credentials?.token;
+    const credentials = isNewToken ? await detectEndedAccess(keyValueStore, requested) : requested;
     const author = toAuthor(credentials);
     if (!isEqual(author, runtime.storage?.author ?? null)) {
       const storage = author && createStudioStorage(keyValueStore, author);

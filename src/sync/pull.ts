@@ -59,15 +59,15 @@ function fetchChanges(storage: StudioStorage): AppThunk<Promise<PullResult>> {
   };
 }
 
-/** Applies the server's changes and removes `confirmedWriteIds`, whose results they include. */
-export function pullChanges(storage: StudioStorage, confirmedWriteIds: string[]): AppThunk {
+/** Applies the server's changes and dequeues the writes in `acceptedIds`, whose results they include. */
+export function pullChanges(storage: StudioStorage, acceptedIds: string[]): AppThunk {
   return async (dispatch, getState) => {
     const { records, position, changeSet } = await dispatch(fetchChanges(storage));
     const previous = getState().data;
     const isUnchanged = changeSet !== null && position.cursor === previous.position?.cursor;
-    if (isUnchanged && confirmedWriteIds.length === 0) return;
+    if (isUnchanged && acceptedIds.length === 0) return;
 
-    const confirmedIds = new Set(confirmedWriteIds);
+    const confirmedIds = new Set(acceptedIds);
     const queue = previous.queue.filter(({ write }) => !confirmedIds.has(write.id));
     dispatch(
       dataChanged({
@@ -79,11 +79,12 @@ export function pullChanges(storage: StudioStorage, confirmedWriteIds: string[])
       }),
     );
 
-    // A full store costs only the cache: the records stay in memory and on the server.
-    const cacheSaved = storage.cache
-      .save({ records, position, confirmedWriteIds }, changeSet)
+    // A failing store costs only the cache: the records stay in memory and on the server.
+    await storage.queue
+      .confirmWrites(acceptedIds, (confirmedWriteIds) =>
+        storage.cache.save({ records, position, confirmedWriteIds }, changeSet),
+      )
       .catch(() => undefined);
-    await storage.queue.deferDeletions(cacheSaved);
     await dispatch(saveQueue());
   };
 }

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
+import { getFirstAttemptId } from '../../domain/writes/refusedPayment';
 import { listKeysWithPrefix, parseStoredJson, type KeyValueStore } from '../device/storage';
 import { queueEntrySchema, type QueueEntry } from './queueEntry';
 
@@ -15,6 +16,8 @@ const storedEntrySchema = z.object({
 export class QueueStorage {
   private readonly mutex = new Mutex();
   private readonly savedEntries = new Map<string, QueueEntry>();
+  /** Ids of writes that a pull has confirmed and that storage may still hold. */
+  private confirmedIds = new Set<string>();
   private areDeletionsDeferred = false;
 
   constructor(
@@ -22,14 +25,16 @@ export class QueueStorage {
     private readonly keyPrefix: string,
   ) {}
 
-  /** An entry that cannot be parsed is skipped and left in storage. */
-  async load(): Promise<QueueEntry[]> {
+  /** Omits `confirmedWriteIds`. An entry that cannot be parsed is skipped and left in storage. */
+  async load(confirmedWriteIds: readonly string[]): Promise<QueueEntry[]> {
+    this.confirmedIds = new Set(confirmedWriteIds);
     const keys = await listKeysWithPrefix(this.store, this.keyPrefix);
     for (const [key, json] of await this.store.multiGet(keys)) {
       const stored = parseStoredJson(storedEntrySchema, json);
       if (stored) this.savedEntries.set(key, stored.entry);
     }
-    return sortBy([...this.savedEntries.values()], 'sequence');
+    const entries = sortBy([...this.savedEntries.values()], 'sequence');
+    return entries.filter(({ write }) => !this.confirmedIds.has(write.id));
   }
 
   /** Writes the entries that changed since the last save, then deletes those that left `queue`. */
@@ -38,7 +43,7 @@ export class QueueStorage {
     return this.mutex.runExclusive(async () => {
       // A retry has its first attempt's key, so it replaces that entry in one storage call.
       const entries = new Map(
-        queue.map((entry) => [this.keyPrefix + (entry.write.retryOf ?? entry.write.id), entry]),
+        queue.map((entry) => [this.keyPrefix + getFirstAttemptId(entry.write), entry]),
       );
       const changed = [...entries].filter(([key, entry]) => this.savedEntries.get(key) !== entry);
       const removedKeys = [...this.savedEntries.keys()].filter((key) => !entries.has(key));
@@ -58,10 +63,22 @@ export class QueueStorage {
     });
   }
 
-  /** Keeps confirmed writes in storage until the cache that includes their results is saved. */
-  async deferDeletions(cacheSaved: Promise<void>): Promise<void> {
+  /**
+   * Keeps `writeIds` in storage until `saveCache` has stored their results. `saveCache` receives
+   * the ids of all confirmed writes that are still stored, including those of earlier pulls.
+   */
+  async confirmWrites(
+    writeIds: readonly string[],
+    saveCache: (confirmedWriteIds: string[]) => Promise<void>,
+  ): Promise<void> {
+    const storedIds = [...this.savedEntries.values()].map(({ write }) => write.id);
+    const earlierIds = storedIds.filter((id) => this.confirmedIds.has(id));
+    this.confirmedIds = new Set([...earlierIds, ...writeIds]);
     this.areDeletionsDeferred = true;
-    await cacheSaved;
-    this.areDeletionsDeferred = false;
+    try {
+      await saveCache([...this.confirmedIds]);
+    } finally {
+      this.areDeletionsDeferred = false;
+    }
   }
 }

@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq';
 import type { Author } from '../../domain/writes/context';
 import type { KeyValueStore } from '../device/storage';
 import { queueSaveFinished } from '../store/connectionSlice';
@@ -19,6 +20,12 @@ export function createStudioStorage(store: KeyValueStore, author: Author): Studi
     cache: new CacheStorage(store, `cache/${ownerPath}`),
     queue: new QueueStorage(store, `queue/${ownerPath}`),
   };
+}
+
+/** Lists the studios for which `store` holds a cache or queue of `userId`. */
+export async function listStoredStudioIds(store: KeyValueStore, userId: string): Promise<string[]> {
+  const keyPattern = new RegExp(`^(?:cache|queue)/${userId}/([^/]+)/`);
+  return uniq((await store.getAllKeys()).flatMap((key) => keyPattern.exec(key)?.[1] ?? []));
 }
 
 /** Saves the queue. If the store is full, deletes the cache to make room and tries again. */

@@ -1,22 +1,19 @@
-import { RecordStore } from '../../domain/store/recordStore';
 import { ApiError } from '../api/apiClient';
 import { syncFailed, syncSucceeded } from '../store/connectionSlice';
-import { dataChanged } from '../store/dataReducer';
+import { dataChanged, EMPTY_DATA } from '../store/dataReducer';
 import type { AppThunk } from '../store/types';
 import { saveCredentials } from './credentials';
 import { pullChanges } from './pull';
 import { pushQueue } from './push';
 import type { StudioStorage } from './studioStorage';
 
-/** Keeps only the studio record, whose currency and zone are needed to list unsent writes. */
+/** Drops the studio's records. The queue stays until the user has seen it. */
 function endAccess(storage: StudioStorage): AppThunk {
   return async (dispatch, getState) => {
     const { credentials } = getState().auth;
-    const { confirmed, position } = getState().data;
     if (credentials) await dispatch(saveCredentials({ ...credentials, hasAccessEnded: true }));
-    const records = RecordStore.create({ studios: [...confirmed.list('studios')] });
-    dispatch(dataChanged({ confirmed: records, view: records }));
-    if (position) await storage.cache.save({ records, position, confirmedWriteIds: [] }, null);
+    dispatch(dataChanged({ ...EMPTY_DATA, queue: getState().data.queue }));
+    await storage.cache.clear();
   };
 }
 
@@ -33,8 +30,9 @@ function runSync(): AppThunk<Promise<boolean>> {
     } catch (error) {
       if (runtime.storage !== storage) return false;
       const code = error instanceof ApiError ? error.code : 'internal';
-      if (code === 'no_studio') await dispatch(endAccess(storage));
-      else dispatch(syncFailed(code));
+      dispatch(syncFailed(code));
+      // If storage fails here, the next sync or `forgetStudio` repeats the work.
+      if (code === 'no_studio') await dispatch(endAccess(storage)).catch(() => undefined);
       return false;
     }
   };
