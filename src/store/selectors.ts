@@ -1,6 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Studio } from '../../domain/records';
+import orderBy from 'lodash/orderBy';
+import { shallowEqual } from 'react-redux';
+import type { Review, Studio } from '../../domain/records';
 import type { Author } from '../../domain/writes/context';
+import { getFirstAttemptId } from '../../domain/writes/refusedPayment';
 import { getRecordKey, isPending } from '../sync/queueEntry';
 import type { Credentials } from './authSlice';
 import type { RootState } from './types';
@@ -34,10 +37,41 @@ export const selectPendingCount = createSelector(
   (queue) => new Set(queue.filter(isPending).map(getRecordKey)).size,
 );
 
-/** Counts refused writes and open reviews. */
-export const selectAttentionCount = createSelector(
-  [(state: RootState) => state.data.queue, (state: RootState) => state.data.view.list('reviews')],
-  (queue, reviews) =>
-    queue.filter((entry) => !isPending(entry)).length +
-    reviews.filter((review) => review.status === 'open').length,
+const SHALLOW_RESULT = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
+
+export const selectRefusedEntries = createSelector(
+  [(state: RootState) => state.data.queue],
+  (queue) => queue.filter((entry) => !isPending(entry)),
+  SHALLOW_RESULT,
 );
+
+/** Newest first. Omits the review of a payment that this phone lists as its own refused write. */
+export const selectOpenReviews = createSelector(
+  [(state: RootState) => state.data.queue, (state: RootState) => state.data.view.list('reviews')],
+  (queue, reviews) => {
+    const isQueued = ({ kind, payment }: Review) =>
+      kind === 'paymentRefused' &&
+      queue.some(({ write }) => getFirstAttemptId(write) === payment?.id);
+    const openReviews = reviews.filter((review) => review.status === 'open' && !isQueued(review));
+    return orderBy(openReviews, ['createdAt', 'id'], 'desc');
+  },
+  SHALLOW_RESULT,
+);
+
+export function selectAttentionCount(state: RootState): number {
+  return selectRefusedEntries(state).length + selectOpenReviews(state).length;
+}
+
+export type SyncStatus =
+  'unsaved' | 'expired' | 'offline' | 'weak' | 'failing' | 'slow' | 'attention';
+
+/** Returns the most urgent condition that the user should know of, or null if there is none. */
+export function selectSyncStatus(state: RootState): SyncStatus | null {
+  const { hasUnsavedWrites, hasNetwork, isReachable, isSlow, failureCode } = state.connection;
+  if (hasUnsavedWrites) return 'unsaved';
+  if (state.auth.isExpired) return 'expired';
+  if (!isReachable) return hasNetwork && failureCode === 'timeout' ? 'weak' : 'offline';
+  if (failureCode !== null) return 'failing';
+  if (isSlow) return 'slow';
+  return selectAttentionCount(state) > 0 ? 'attention' : null;
+}

@@ -6,6 +6,7 @@ import { sendRequest } from '../api/sendRequest';
 import { dataChanged } from '../store/dataReducer';
 import { selectPendingCount } from '../store/selectors';
 import type { AppThunk } from '../store/types';
+import { retryWrite } from './queueActions';
 import { replayQueue } from './replayQueue';
 import { sendStudioRequest } from './studioRequest';
 import { syncNow } from './syncNow';
@@ -48,5 +49,17 @@ export function runCommand<T>(request: ApiRequest): AppThunk<Promise<T>> {
     const response = await dispatch(sendRequest<T>(request));
     await dispatch(syncNow());
     return response;
+  };
+}
+
+/** Retries a refused write and reports the result. Without a connection, the retry stays queued. */
+export function retryAndSync(
+  writeId: string,
+): AppThunk<Promise<{ isSent: boolean; refusalCode?: string }>> {
+  return async (dispatch, getState) => {
+    const retryId = await dispatch(retryWrite(writeId));
+    const isSent = await dispatch(syncNow());
+    const retry = getState().data.queue.find(({ write }) => write.id === retryId);
+    return { isSent, refusalCode: retry?.refusalCode };
   };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { getFullName } from '../../domain/members';
+import type { Studio } from '../../domain/records';
 import type { RecordReader } from '../../domain/store/recordReader';
 import { pendingWriteSchema, type PendingWrite } from '../../domain/writes/write';
 
@@ -7,8 +8,14 @@ export const queueEntrySchema = z.object({
   /** Orders the queue. `write.queuedAt` cannot, because the phone's clock may change. */
   sequence: z.number(),
   write: pendingWriteSchema,
-  /** Names captured when the write was queued, to describe it after its records are deleted. */
-  labels: z.object({ memberName: z.string().optional(), title: z.string().optional() }),
+  /** Captured when the write was queued, to describe it after its records have left the phone. */
+  labels: z.object({
+    memberName: z.string().optional(),
+    title: z.string().optional(),
+    sessionStartsAt: z.string().optional(),
+    currency: z.string(),
+    timeZone: z.string(),
+  }),
   /** Set once the server has refused the write. */
   refusalCode: z.string().optional(),
 });
@@ -16,7 +23,13 @@ export const queueEntrySchema = z.object({
 export type QueueEntry = z.output<typeof queueEntrySchema>;
 
 /** These payload fields qualify a write and set no value. */
-const METADATA_FIELDS = ['seenPaymentId', 'keepSettledDue', 'source'];
+const METADATA_FIELDS = [
+  'blanksAsDue',
+  'keepSettledDue',
+  'refundPaymentIds',
+  'seenPaymentId',
+  'source',
+];
 
 export function isPending(entry: QueueEntry): boolean {
   return entry.refusalCode === undefined;
@@ -28,6 +41,7 @@ export function getRecordKey({ write }: QueueEntry): string {
 
 export function getWriteLabels(
   records: RecordReader,
+  { currency, timeZone }: Studio,
   { docId, payload }: PendingWrite,
 ): QueueEntry['labels'] {
   const getReference = (field: string) =>
@@ -43,6 +57,9 @@ export function getWriteLabels(
     title:
       (session ?? records.get('classTemplates', docId))?.title ??
       (card ?? records.get('stampCardTemplates', docId))?.name,
+    sessionStartsAt: session?.startsAt,
+    currency,
+    timeZone,
   };
 }
 

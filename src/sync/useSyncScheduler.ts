@@ -1,14 +1,15 @@
 import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 import { useIsForeground } from '../hooks/useIsForeground';
-import { reachabilityChanged } from '../store/connectionSlice';
+import { networkChanged, slownessChanged } from '../store/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { isPending } from './queueEntry';
 import { syncNow } from './syncNow';
 
 /** Lets the tap paint before the request starts, and groups taps in quick succession. */
 const WRITE_DELAY_MS = 200;
-const MAX_BACKOFF_MS = 30_000;
+const MAX_BACKOFF_MS = 16_000;
+const SLOW_WRITE_MS = 5000;
 
 // The default reachability check calls a third-party host. The sync itself is the check.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -25,8 +26,9 @@ export function useSyncScheduler(): void {
     if (!isForeground) return undefined;
     // NetInfo calls a new listener with the current state, which starts the first sync.
     return NetInfo.addEventListener(({ isConnected }) => {
-      if (isConnected === false) dispatch(reachabilityChanged(false));
-      else void dispatch(syncNow());
+      const hasNetwork = isConnected !== false;
+      dispatch(networkChanged(hasNetwork));
+      if (hasNetwork) void dispatch(syncNow());
     });
   }, [dispatch, isForeground, credentials]);
 
@@ -40,4 +42,14 @@ export function useSyncScheduler(): void {
     const timer = setTimeout(() => void dispatch(syncNow()), delayMs);
     return () => clearTimeout(timer);
   }, [dispatch, isForeground, isReachable, failureCount, oldestPendingId]);
+
+  // The flag stays set until the queue is empty, so that the banner does not flicker between taps.
+  useEffect(() => {
+    if (!isForeground || oldestPendingId === undefined) {
+      dispatch(slownessChanged(false));
+      return undefined;
+    }
+    const timer = setTimeout(() => dispatch(slownessChanged(true)), SLOW_WRITE_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, isForeground, oldestPendingId]);
 }

@@ -1,3 +1,4 @@
 export type SyncRoutes = {
   NeedsAttention: undefined;
+  SignInAgain: undefined;
 };
