@@ -2,7 +2,9 @@ import { deleteExpiredCodes } from './auth/codeRepository';
 import { deleteExpiredTokens } from './auth/tokenRepository';
 import type { ServerContext } from './context';
 import type { Server } from './http/server';
+import { purgeDeletedStudios } from './studios/deletionRepository';
 import { deleteOldRevisions } from './sync/revisionRepository';
+import { deleteOldInvitationMails } from './team/invitationMailRepository';
 import { HOUR_MS } from '../domain/time';
 
 export async function pruneExpiredRows({
@@ -11,7 +13,9 @@ export async function pruneExpiredRows({
 }: Pick<ServerContext, 'db' | 'getNow'>): Promise<void> {
   await deleteExpiredCodes(db, getNow());
   await deleteExpiredTokens(db, getNow());
+  await deleteOldInvitationMails(db, getNow());
   await deleteOldRevisions(db, getNow());
+  await purgeDeletedStudios(db);
 }
 
 export function registerPruning(server: Server, context: ServerContext): void {

@@ -75,6 +75,10 @@ export async function consumeCode(
   return row?.codeHash === null;
 }
 
+export async function deleteCode(db: Database, email: string): Promise<void> {
+  await db.deleteFrom('signInCodes').where('email', '=', email).execute();
+}
+
 export async function deleteExpiredCodes(db: Database, now: Instant): Promise<void> {
   await db
     .deleteFrom('signInCodes')

@@ -3,6 +3,7 @@ import { signInStartSchema, signInVerifySchema } from '../../domain/api/account'
 import type { ServerContext } from '../context';
 import type { Server } from '../http/server';
 import { getAccount, getBearerToken } from './access';
+import { closeAccount } from './closeAccount';
 import { sendSignInCode, verifySignInCode } from './signIn';
 import { revokeToken, revokeUserTokens } from './tokenRepository';
 
@@ -40,6 +41,18 @@ export function registerAuthRoutes(server: Server, context: ServerContext): void
       schema: { summary: 'Get the account, its studio and its role.' },
     },
     getAccount,
+  );
+
+  server.delete(
+    '/me',
+    {
+      config: { access: 'user' },
+      schema: { summary: 'Close the account. An owner must delete their studio first.' },
+    },
+    async (request, reply) => {
+      await closeAccount(context, getAccount(request));
+      return reply.status(204).send();
+    },
   );
 
   server.post(

@@ -1,7 +1,7 @@
 import type { SignInResponse } from '../../domain/api/account';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
-import { acceptInvitation } from '../team/invitations';
+import { resolveMembership } from '../team/joinStudio';
 import {
   CODE_LIFETIME_MINUTES,
   consumeCode,
@@ -11,6 +11,7 @@ import {
   saveCode,
 } from './codeRepository';
 import { createSignInCode } from './secrets';
+import { sendMailNow } from './sendMailNow';
 import { issueToken } from './tokenRepository';
 import { upsertUser } from './userRepository';
 
@@ -27,23 +28,15 @@ export async function sendSignInCode(
     );
   }
   const code = createSignInCode();
-  try {
-    await mailer.sendMail({
-      to: email,
-      subject: `${code} is your Stamproll sign-in code`,
-      text: [
-        `Enter ${code} in the Stamproll app to sign in. It works once, for ${CODE_LIFETIME_MINUTES} minutes.`,
-        'If you did not ask for a code, you can ignore this message.',
-      ].join('\n\n'),
-    });
-  } catch {
-    await releaseCodeQuota(db, email);
-    throw new HttpError(
-      503,
-      'mail_unavailable',
-      'The SMTP server is unreachable or refused the message.',
-    );
-  }
+  const message = {
+    to: email,
+    subject: `${code} is your Stamproll sign-in code`,
+    text: [
+      `Enter ${code} in the Stamproll app to sign in. It works once, for ${CODE_LIFETIME_MINUTES} minutes.`,
+      'If you did not ask for a code, you can ignore this message.',
+    ].join('\n\n'),
+  };
+  await sendMailNow(mailer, message, () => releaseCodeQuota(db, email));
   // Saved after sending, so that a mail outage leaves the previous code valid.
   await saveCode(db, email, code, getNow());
 }
@@ -63,6 +56,6 @@ export async function verifySignInCode(
     );
   }
   const userId = await upsertUser(db, email, now);
-  const membership = await acceptInvitation(context, userId, email);
+  const membership = await resolveMembership(context, { userId, email });
   return { token: await issueToken(db, userId, now), account: { userId, email, membership } };
 }

@@ -35,6 +35,13 @@ export interface Tables extends RecordTables {
     changeCount: number;
     createdAt: Instant;
   };
+  invitationMails: {
+    id: Generated<number>;
+    senderId: string;
+    recipientHash: string;
+    sentAt: Instant;
+  };
+  studioDeletions: { studioId: string };
   tombstones: {
     studioId: string;
     collection: Collection;

@@ -3,11 +3,10 @@ import type { Account } from '../../domain/api/account';
 import type { StaffMember, Studio } from '../../domain/records';
 import type { StudioDetails } from '../../domain/schemas/studio';
 import { normalizeText } from '../../domain/text';
-import { lockMembership } from '../auth/userRepository';
+import { lockUserWithoutStudio } from '../auth/userRepository';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { saveChanges } from '../db/saveChanges';
-import { HttpError } from '../http/errors';
 import { lockSlugs } from './slugRepository';
 
 async function createUniqueSlug(trx: Database, studioId: string, name: string): Promise<string> {
@@ -29,9 +28,7 @@ export function createStudio(
   details: StudioDetails,
 ): Promise<Studio> {
   return db.transaction().execute(async (trx) => {
-    if (await lockMembership(trx, userId)) {
-      throw new HttpError(409, 'has_studio', 'The account already belongs to a studio.');
-    }
+    await lockUserWithoutStudio(trx, userId);
     const now = getNow();
     const studioId = randomUUID();
     const studio: Studio = {

@@ -3,6 +3,7 @@ import { ACCOUNTS_SQL } from './001-accounts';
 import { RECORDS_SQL } from './002-records';
 import { SYNC_SQL } from './003-sync';
 import { BOOKING_MAIL_SQL } from './004-booking-mail';
+import { TEAM_SQL } from './005-team';
 
 function createMigration(statements: string): Migration {
   return {
@@ -18,4 +19,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '002-records': createMigration(RECORDS_SQL),
   '003-sync': createMigration(SYNC_SQL),
   '004-booking-mail': createMigration(BOOKING_MAIL_SQL),
+  '005-team': createMigration(TEAM_SQL),
 };
