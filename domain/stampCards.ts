@@ -25,11 +25,24 @@ export function getSaleExpiry(
   return getExpiryInstant(addDays(toLocalDate(purchasedAt, timeZone), validDays - 1), timeZone);
 }
 
-export function isCardExpired(card: StampCard, at: Instant): boolean {
+/** Moves `expiresAt` by whole days of the studio's calendar. Null (no expiry) stays null. */
+export function extendExpiry(
+  expiresAt: Instant | null,
+  dayCount: number,
+  timeZone: string,
+): Instant | null {
+  if (expiresAt === null) return null;
+  return getExpiryInstant(addDays(getLastValidDate(expiresAt, timeZone), dayCount), timeZone);
+}
+
+export function isCardExpired(card: Pick<StampCard, 'expiresAt'>, at: Instant): boolean {
   return card.expiresAt !== null && card.expiresAt <= at;
 }
 
-export function isCardUsable(card: StampCard, at: Instant): boolean {
+export function isCardUsable(
+  card: Pick<StampCard, 'remaining' | 'expiresAt'>,
+  at: Instant,
+): boolean {
   return card.remaining > 0 && !isCardExpired(card, at);
 }
 
@@ -46,9 +59,12 @@ export function countUsableStamps(cards: readonly StampCard[], at: Instant): num
   return sumBy(cards, (card) => (isCardUsable(card, at) ? card.remaining : 0));
 }
 
+export function sortCardsByLatestPurchase(cards: readonly StampCard[]): StampCard[] {
+  return sortBy(cards, ['purchasedAt', 'id']).reverse();
+}
+
 export function findLatestCard(cards: readonly StampCard[]): StampCard | undefined {
-  const validCards = cards.filter((card) => card.voidedAt === null);
-  return sortBy(validCards, ['purchasedAt', 'id']).pop();
+  return sortCardsByLatestPurchase(cards).find((card) => card.voidedAt === null);
 }
 
 /** Whether one member's `cards` together hold 1 to LOW_STAMP_COUNT stamps usable at `at`. */

@@ -1,6 +1,7 @@
 import { registerAuthRoutes } from './auth/routes';
 import { registerBookingPageRoutes } from './booking/page/routes';
 import { registerBookingRoutes } from './booking/routes';
+import { registerCardRoutes } from './cards/routes';
 import type { ServerContext } from './context';
 import { registerHealthRoute } from './http/health';
 import type { Server } from './http/server';
@@ -15,6 +16,7 @@ const FEATURES: RegisterRoutes[] = [
   registerAuthRoutes,
   registerBookingPageRoutes,
   registerBookingRoutes,
+  registerCardRoutes,
   registerHealthRoute,
   registerMemberRoutes,
   registerStudioRoutes,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { LocalDate } from '../records';
 import {
   amountSchema,
   createIntegerSchema,
@@ -6,15 +7,19 @@ import {
   idListSchema,
   idSchema,
   instantSchema,
+  localDateSchema,
   nameSchema,
   stampCountSchema,
 } from './fields';
+
+export const MAX_VALID_DAYS = 3650;
+const validDaysSchema = createIntegerSchema(1, MAX_VALID_DAYS, 'validDays').nullable();
 
 export const stampCardTemplateFieldsSchema = z.object({
   name: nameSchema,
   stamps: stampCountSchema,
   price: amountSchema,
-  validDays: createIntegerSchema(1, 3650, 'validDays').nullable(),
+  validDays: validDaysSchema,
 });
 
 export const stampCardTemplateSetSchema = stampCardTemplateFieldsSchema.partial({
@@ -24,6 +29,15 @@ export const stampCardTemplateUpdateSchema = stampCardTemplateFieldsSchema.parti
 
 const deltaSchema = createIntegerSchema(-100, 100, 'delta');
 export const reasonSchema = createTextSchema(1, 200, 'reason');
+
+export const SALE_METHODS = ['cash', 'card', 'free', 'due'] as const;
+export type SaleMethod = (typeof SALE_METHODS)[number];
+
+const remainingSchema = createIntegerSchema(0, 100, 'remaining');
+const remainingWithinTotal = z.refine<{ remaining: number; total: number }>(
+  (card) => card.remaining <= card.total,
+  { path: ['remaining'], error: 'remaining' },
+);
 
 const cardSchema = z.object({
   memberId: idSchema,
@@ -35,7 +49,9 @@ const cardSchema = z.object({
 export const cardSaleSchema = cardSchema.extend({
   legacy: z.literal(false).optional(),
   templateId: idSchema.nullish(),
-  payment: z.object({ method: z.enum(['cash', 'card', 'due', 'free']), amount: amountSchema }),
+  /** Used if `expiresAt` is omitted. Defaults to the template's value. */
+  validDays: validDaysSchema.optional(),
+  payment: z.object({ method: z.enum(SALE_METHODS), amount: amountSchema }),
   /** Sale at the door: the session to check the member into with a stamp. */
   stampSessionId: idSchema.optional(),
   /** The payment that the phone showed for `stampSessionId`. */
@@ -47,7 +63,7 @@ export const cardSaleSchema = cardSchema.extend({
 export const legacyCardSchema = cardSchema
   .extend({
     legacy: z.literal(true),
-    remaining: createIntegerSchema(0, 100, 'remaining'),
+    remaining: remainingSchema,
     events: z
       .array(
         z.object({
@@ -59,7 +75,7 @@ export const legacyCardSchema = cardSchema
       .max(500)
       .optional(),
   })
-  .refine((card) => card.remaining <= card.total, { path: ['remaining'], error: 'remaining' });
+  .check(remainingWithinTotal);
 
 export const stampCardSetSchema = z.union([legacyCardSchema, cardSaleSchema]);
 
@@ -74,3 +90,29 @@ export const stampAdjustmentSchema = z.object({
   delta: deltaSchema.refine((delta) => delta !== 0, 'delta'),
   note: reasonSchema,
 });
+
+// The forms hold a last valid date in place of `expiresAt`, and a direction in place of a sign.
+
+export const saleFormSchema = z.object({ templateId: idSchema.nullable(), price: amountSchema });
+
+export const legacyCardFormSchema = cardSchema
+  .pick({ name: true, total: true })
+  .extend({ remaining: remainingSchema, lastValidDate: localDateSchema.nullable() })
+  .check(remainingWithinTotal);
+
+export function createAdjustmentFormSchema(remaining: number) {
+  return z
+    .object({ direction: z.enum(['add', 'remove']), count: stampCountSchema, note: reasonSchema })
+    .refine(({ direction, count }) => direction === 'add' || count <= remaining, {
+      path: ['count'],
+      error: 'notEnoughStamps',
+    });
+}
+
+export const optionalReasonFormSchema = z.object({ note: createTextSchema(0, 200, 'reason') });
+
+export function createExpiryFormSchema(today: LocalDate) {
+  return optionalReasonFormSchema.extend({
+    lastValidDate: localDateSchema.refine((date) => date >= today, 'expiryDate').nullable(),
+  });
+}

@@ -16,6 +16,7 @@ export const INDEXES = {
   paymentsBySession: defineIndex('payments', (payment) => [payment.sessionId]),
   paymentsByMember: defineIndex('payments', (payment) => [payment.memberId]),
   cardsByMember: defineIndex('stampCards', (card) => [card.memberId]),
+  cardsByTemplate: defineIndex('stampCards', (card) => [card.templateId]),
   eventsByCard: defineIndex('stampEvents', (event) => [event.stampCardId]),
 };
 

@@ -1,3 +1,4 @@
+import { findSalePayment } from '../../cards/sales';
 import { deriveId } from '../../ids';
 import type { StampCard } from '../../records';
 import type { WriteContext } from '../context';
@@ -16,9 +17,7 @@ function requireCorrectableCard({ draft }: WriteContext, id: string): StampCard 
 function voidSale(context: WriteContext, card: StampCard): void {
   const { draft } = context;
   if (card.usedCount > 0) throw new RefusalError('card_used');
-  const sale = draft
-    .listBy('paymentsByMember', card.memberId)
-    .find((payment) => payment.kind === 'cardSale' && payment.stampCardId === card.id);
+  const sale = findSalePayment(draft, card);
   if (sale) removePayment(context, sale);
   adjustSoldCount(context, card.templateId, -1);
   draft.patch('stampCards', card.id, { voidedAt: context.at });

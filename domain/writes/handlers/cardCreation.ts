@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import type { z } from 'zod';
-import { isCoveredBySettlement, listOpenDues } from '../../dues';
+import { listUnpaidClasses } from '../../cards/sales';
+import { isCoveredBySettlement } from '../../dues';
 import { deriveId } from '../../ids';
 import type { StampCard } from '../../records';
 import type { cardSaleSchema, legacyCardSchema } from '../../schemas/stampCards';
@@ -103,14 +104,13 @@ function sellCard(context: WriteContext, id: string, sale: CardSale): void {
   const { timeZone } = requireRecord(draft.get('studios', author.studioId));
   const template = draft.get('stampCardTemplates', sale.templateId ?? null);
   const templateId = template?.id ?? null;
+  const { validDays = template?.validDays ?? null } = sale;
+  const { expiresAt = getSaleExpiry(at, validDays, timeZone) } = sale;
   draft.put('stampCards', {
     ...buildCard(context, id, sale),
     templateId,
     price: payment.method === 'free' ? 0 : payment.amount,
-    expiresAt:
-      sale.expiresAt === undefined
-        ? getSaleExpiry(at, template?.validDays ?? null, timeZone)
-        : sale.expiresAt,
+    expiresAt,
   });
   adjustSoldCount(context, templateId, 1);
   appendStampEvent(context, {
@@ -128,7 +128,7 @@ function sellCard(context: WriteContext, id: string, sale: CardSale): void {
     ...payment,
   });
   stampSession(context, sale);
-  for (const due of listOpenDues(draft, memberId)) {
+  for (const due of listUnpaidClasses(draft, memberId)) {
     if (coverPaymentIds.includes(due.id)) moveDueToCard(context, due.id, id);
   }
 }

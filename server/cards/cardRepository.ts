@@ -1,0 +1,93 @@
+import { sql } from 'kysely';
+import sortBy from 'lodash/sortBy';
+import {
+  CARD_PAGE_SIZE,
+  type ActivityPage,
+  type ActivityQuery,
+  type CardPage,
+  type FinishedCardsQuery,
+} from '../../domain/api/cards';
+import { sortEventsByLatest } from '../../domain/cards/activity';
+import type { Instant, RecordLists, StampCard } from '../../domain/records';
+import { sortCardsByLatestPurchase } from '../../domain/stampCards';
+import type { Database } from '../db/database';
+import { ALL_ROWS, loadRecords, matchAny } from '../db/loadRecords';
+
+/** `rows` holds one row more than a page if another page follows. */
+function splitPage<Row extends { id: string }>(rows: Row[]): [page: Row[], next: string | null] {
+  const page = rows.slice(0, CARD_PAGE_SIZE);
+  return [page, rows.length > CARD_PAGE_SIZE ? (page.at(-1)?.id ?? null) : null];
+}
+
+/** Loads a card, its sale and the page of events that ends at `lastSequence` (default: latest). */
+export function loadCardRecords(
+  db: Database,
+  studioId: string,
+  cardId: string,
+  lastSequence: number | undefined,
+): Promise<RecordLists> {
+  const inPage = sql`id in (
+    select id from stamp_events
+    where studio_id = ${studioId} and stamp_card_id = ${cardId}
+      and ${lastSequence ? sql`sequence <= ${lastSequence}` : ALL_ROWS}
+    order by sequence desc limit ${CARD_PAGE_SIZE})`;
+  return loadRecords(db, studioId, [
+    ['stampCards', sql`id = ${cardId}`],
+    ['payments', sql`stamp_card_id = ${cardId} and kind = 'cardSale'`],
+    ['stampEvents', inPage],
+  ]);
+}
+
+/** Lists cards that are used up, expired or voided at `now`, latest purchase first. */
+export async function listFinishedCards(
+  db: Database,
+  studioId: string,
+  { memberId, templateId, after }: FinishedCardsQuery,
+  now: Instant,
+): Promise<CardPage> {
+  const afterCursor = sql`(purchased_at, id) < (
+    select purchased_at, id from stamp_cards where studio_id = ${studioId} and id = ${after})`;
+  const inPage = sql`id in (
+    select id from stamp_cards
+    where studio_id = ${studioId} and (remaining = 0 or expires_at <= ${now})
+      and ${memberId ? sql`member_id = ${memberId}` : ALL_ROWS}
+      and ${templateId ? sql`template_id = ${templateId}` : ALL_ROWS}
+      and ${after ? afterCursor : ALL_ROWS}
+    order by purchased_at desc, id desc limit ${CARD_PAGE_SIZE + 1})`;
+  const { stampCards } = await loadRecords(db, studioId, [['stampCards', inPage]]);
+  const [cards, next] = splitPage(sortCardsByLatestPurchase(stampCards ?? []));
+  return { cards, next };
+}
+
+/** Lists the events of all cards before an instant, latest first. */
+export async function listActivity(
+  db: Database,
+  studioId: string,
+  { before, after }: ActivityQuery,
+): Promise<ActivityPage> {
+  const afterCursor = sql`(at, sequence, id) < (
+    select at, sequence, id from stamp_events where studio_id = ${studioId} and id = ${after})`;
+  const inPage = sql`id in (
+    select id from stamp_events
+    where studio_id = ${studioId} and at < ${before} and ${after ? afterCursor : ALL_ROWS}
+    order by at desc, sequence desc, id desc limit ${CARD_PAGE_SIZE + 1})`;
+  const { stampEvents = [] } = await loadRecords(db, studioId, [['stampEvents', inPage]]);
+  const [events, next] = splitPage(sortEventsByLatest(stampEvents));
+  const cardIds = events.map((event) => event.stampCardId);
+  const { stampCards = [] } = await loadRecords(db, studioId, [
+    ['stampCards', matchAny('id', cardIds)],
+  ]);
+  return { events, cards: stampCards, next };
+}
+
+/** Lists the cards with stamps left that expire after `instant`, earliest expiry first. */
+export async function listCardsExpiringAfter(
+  db: Database,
+  studioId: string,
+  instant: Instant,
+): Promise<StampCard[]> {
+  const { stampCards } = await loadRecords(db, studioId, [
+    ['stampCards', sql`remaining > 0 and expires_at > ${instant}`],
+  ]);
+  return sortBy(stampCards, ['expiresAt', 'id']);
+}

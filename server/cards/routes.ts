@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import {
+  activityQuerySchema,
+  extensionQuerySchema,
+  extensionRequestSchema,
+  finishedCardsQuerySchema,
+} from '../../domain/api/cards';
+import type { RecordsResponse } from '../../domain/api/sync';
+import { filterReadableRecords } from '../../domain/permissions';
+import { idSchema } from '../../domain/schemas/fields';
+import { getAuthor } from '../auth/access';
+import type { ServerContext } from '../context';
+import type { Server } from '../http/server';
+import { listActivity, listFinishedCards, loadCardRecords } from './cardRepository';
+import { extendCards, previewExtension } from './extendCards';
+
+export function registerCardRoutes(server: Server, context: ServerContext): void {
+  const { db, getNow } = context;
+
+  server.get(
+    '/cards/:id',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Get one stamp card with its sale and a page of its events.',
+        params: z.object({ id: idSchema }),
+        querystring: z.object({
+          lastSequence: z.coerce.number().pipe(z.int32().min(1)).optional(),
+        }),
+      },
+    },
+    async (request): Promise<RecordsResponse> => {
+      const reader = getAuthor(request);
+      const { params, query } = request;
+      const records = await loadCardRecords(db, reader.studioId, params.id, query.lastSequence);
+      return { records: filterReadableRecords(reader, records) };
+    },
+  );
+
+  server.get(
+    '/cards/finished',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'List a page of the used-up, expired and voided cards of a member or template.',
+        querystring: finishedCardsQuerySchema,
+      },
+    },
+    (request) => listFinishedCards(db, getAuthor(request).studioId, request.query, getNow()),
+  );
+
+  server.get(
+    '/cards/activity',
+    {
+      config: { access: 'owner' },
+      schema: {
+        summary: 'List a page of the events of all stamp cards, latest first.',
+        querystring: activityQuerySchema,
+      },
+    },
+    (request) => listActivity(db, getAuthor(request).studioId, request.query),
+  );
+
+  server.get(
+    '/cards/extension',
+    {
+      config: { access: 'owner' },
+      schema: {
+        summary: 'Preview which stamp cards an extension would change.',
+        querystring: extensionQuerySchema,
+      },
+    },
+    (request) => previewExtension(context, getAuthor(request).studioId, request.query),
+  );
+
+  server.post(
+    '/cards/extension',
+    {
+      config: { access: 'owner' },
+      schema: {
+        summary: 'Extend the expiry of all stamp cards in use, at most once per request id.',
+        body: extensionRequestSchema,
+      },
+    },
+    (request) => extendCards(context, getAuthor(request), request.body),
+  );
+}
