@@ -1,4 +1,4 @@
-const SCALLOPED_EDGE =
+export const SCALLOPED_EDGE =
   'M88.6 60.4A12 12 0 0 1 78.3 78.3A12 12 0 0 1 60.4 88.6A12 12 0 0 1 39.6 88.6A12 12 0 0 1 21.7 78.3A12 12 0 0 1 11.4 60.4A12 12 0 0 1 11.4 39.6A12 12 0 0 1 21.7 21.7A12 12 0 0 1 39.6 11.4A12 12 0 0 1 60.4 11.4A12 12 0 0 1 78.3 21.7A12 12 0 0 1 88.6 39.6A12 12 0 0 1 88.6 60.4Z';
 
 /** Returns the Stamproll mark, an ink stamp with a tick, as SVG. All app icons are made from it. */

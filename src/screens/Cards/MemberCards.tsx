@@ -1,3 +1,90 @@
-export function MemberCards(_props: { memberId: string }) {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Instant } from '../../../domain/records';
+import { listUsableCards } from '../../../domain/stampCards';
+import { Button } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Text } from '../../components/Text';
+import { useNow } from '../../hooks/useNow';
+import { useIsOwner, useRecords } from '../../store/hooks';
+import { space } from '../../theme/tokens';
+import { CardFace } from './face/CardFace';
+import { CardSummary } from './face/CardSummary';
+import { PagingFooter } from './PagingFooter';
+import { useCardText } from './useCardText';
+import { useFinishedCards } from './useFinishedCards';
+
+function FinishedCards({ memberId, now }: { memberId: string; now: Instant }) {
+  const { t } = useTranslation();
+  const { cards, paging } = useFinishedCards({ memberId }, now);
+  return (
+    <>
+      {cards.map((card) => (
+        <CardSummary key={card.id} card={card} now={now} />
+      ))}
+      {cards.length === 0 && paging.status === 'ready' && (
+        <Text color="secondary" align="center">
+          {t('cards.member.noFinished')}
+        </Text>
+      )}
+      <PagingFooter {...paging} />
+    </>
+  );
 }
+
+/** The member's cards in order of use. Finished cards load only when they are unfolded. */
+export function MemberCards({ memberId }: { memberId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOwner = useIsOwner();
+  const now = useNow();
+  const { describeOrigin } = useCardText();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const cards = useRecords((records) => records.listBy('cardsByMember', memberId));
+  const usableCards = listUsableCards(cards, now);
+
+  return (
+    <View style={styles.section}>
+      {usableCards.map((card) => (
+        <CardFace
+          key={card.id}
+          card={card}
+          subtitle={describeOrigin(card)}
+          onPress={() => navigation.navigate('StampCard', { cardId: card.id })}
+        />
+      ))}
+      {usableCards.length === 0 && (
+        <RowGroup>
+          <ListRow icon="stampCard" title={t('cards.member.none')} />
+        </RowGroup>
+      )}
+      <Row wrap style={styles.actions}>
+        {cards.length > 0 && (
+          <Button
+            variant="text"
+            icon={isExpanded ? 'collapse' : 'expand'}
+            label={t(isExpanded ? 'cards.member.hideFinished' : 'cards.member.finished')}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
+        {isOwner && (
+          <Button
+            variant="text"
+            label={t('cards.member.addExisting')}
+            onPress={() => navigation.navigate('LegacyCardEditor', { memberId })}
+          />
+        )}
+      </Row>
+      {isExpanded && <FinishedCards memberId={memberId} now={now} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.sm },
+  actions: { justifyContent: 'space-between', marginVertical: -space.xs },
+});
