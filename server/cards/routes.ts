@@ -8,6 +8,7 @@ import {
 import type { RecordsResponse } from '../../domain/api/sync';
 import { filterReadableRecords } from '../../domain/permissions';
 import { idSchema } from '../../domain/schemas/fields';
+import { RefusalError } from '../../domain/writes/refusal';
 import { getAuthor } from '../auth/access';
 import type { ServerContext } from '../context';
 import type { Server } from '../http/server';
@@ -46,7 +47,12 @@ export function registerCardRoutes(server: Server, context: ServerContext): void
         querystring: finishedCardsQuerySchema,
       },
     },
-    (request) => listFinishedCards(db, getAuthor(request).studioId, request.query, getNow()),
+    (request) => {
+      const { role, studioId } = getAuthor(request);
+      // An assistant reads cards only through a member's profile.
+      if (role !== 'owner' && !request.query.memberId) throw new RefusalError('forbidden');
+      return listFinishedCards(db, studioId, request.query, getNow());
+    },
   );
 
   server.get(
