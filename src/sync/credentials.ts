@@ -53,6 +53,8 @@ export function activateCredentials(requested: Credentials | null): AppThunk {
       dispatch(serverApi.util.resetApiState());
     }
     dispatch(credentialsChanged(credentials));
+    if (credentials?.hasAccessEnded)
+      dispatch(dataChanged({ ...EMPTY_DATA, queue: getState().data.queue }));
   };
 }
 

@@ -1,6 +1,5 @@
 import { ApiError } from '../api/apiClient';
 import { syncFailed, syncSucceeded } from '../store/connectionSlice';
-import { dataChanged, EMPTY_DATA } from '../store/dataReducer';
 import type { AppThunk } from '../store/types';
 import { saveCredentials } from './credentials';
 import { pullChanges } from './pull';
@@ -12,7 +11,6 @@ function endAccess(storage: StudioStorage): AppThunk {
   return async (dispatch, getState) => {
     const { credentials } = getState().auth;
     if (credentials) await dispatch(saveCredentials({ ...credentials, hasAccessEnded: true }));
-    dispatch(dataChanged({ ...EMPTY_DATA, queue: getState().data.queue }));
     await storage.cache.clear();
   };
 }

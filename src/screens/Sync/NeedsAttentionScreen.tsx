@@ -65,6 +65,7 @@ export function NeedsAttentionScreen() {
     <Screen title={title} actions={<HelpButton title={title} tips={tips} />}>
       <CardList
         data={items}
+        initialNumToRender={3}
         renderItem={({ item }) => (
           <View testID="attention-item" style={[styles.item, hasJustChanged && styles.inert]}>
             {item.heading !== null && <SectionHeading title={item.heading} />}
