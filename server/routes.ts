@@ -5,6 +5,7 @@ import { registerCardRoutes } from './cards/routes';
 import type { ServerContext } from './context';
 import { registerHealthRoute } from './http/health';
 import type { Server } from './http/server';
+import { registerInsightsRoutes } from './insights/routes';
 import { registerMemberRoutes } from './members/routes';
 import { registerStudioRoutes } from './studios/routes';
 import { registerSyncRoutes } from './sync/routes';
@@ -18,6 +19,7 @@ const FEATURES: RegisterRoutes[] = [
   registerBookingRoutes,
   registerCardRoutes,
   registerHealthRoute,
+  registerInsightsRoutes,
   registerMemberRoutes,
   registerStudioRoutes,
   registerSyncRoutes,
