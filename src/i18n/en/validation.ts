@@ -20,6 +20,8 @@ export const validation = {
   name: 'Enter a name of up to 60 characters.',
   notEnoughStamps: 'The card doesn’t have that many stamps left.',
   notes: 'Use up to 4,000 characters.',
+  periodReversed: 'Choose a last day that isn’t before the first.',
+  periodTooLong: 'Choose a period of up to five years.',
   phone: 'Use up to 40 characters.',
   positiveAmount: 'Enter an amount above zero.',
   reason: 'Give a reason of up to 200 characters.',
