@@ -50,14 +50,20 @@ export function refreshAccount(): AppThunk {
   };
 }
 
-function startMembership(request: ApiRequest): AppThunk {
+/** `appliedCode` is the error that a retry gets if only the first attempt's response was lost. */
+function sendIdempotently(request: ApiRequest, appliedCode: string): AppThunk {
   return async (dispatch) => {
     try {
       await dispatch(sendRequest(request));
     } catch (error) {
-      // The membership exists already if the response to an earlier attempt was lost.
-      if (!(error instanceof ApiError && error.code === 'has_studio')) throw error;
+      if (!(error instanceof ApiError && error.code === appliedCode)) throw error;
     }
+  };
+}
+
+function startMembership(request: ApiRequest): AppThunk {
+  return async (dispatch) => {
+    await dispatch(sendIdempotently(request, 'has_studio'));
     await dispatch(refreshAccount());
   };
 }
@@ -116,7 +122,7 @@ function endMembership(request: ApiRequest): AppThunk {
     if (selectPendingCount(getState()) > 0) throw new ApiError(0, 'unsent_writes');
     // The mutex keeps a concurrent sync from reporting the user's own action as lost access.
     await runtime.mutex.runExclusive(async () => {
-      await dispatch(sendRequest(request));
+      await dispatch(sendIdempotently(request, 'no_studio'));
       await dispatch(forgetStudio());
     });
   };

@@ -1,8 +1,8 @@
 export const auth = {
-  tagline: 'The class roll and the stamp cards, in your pocket.',
+  tagline: 'Your class roll and stamp cards in one.',
   benefits: {
-    checkIn: 'Check in with one tap',
-    payments: 'Never lose a stamp or a penny',
+    checkIn: 'One tap to check in, paid',
+    payments: 'No stamp or penny lost',
     offline: 'Works with no signal',
   },
   email: 'E-mail',

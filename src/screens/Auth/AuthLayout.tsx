@@ -23,8 +23,7 @@ export function AuthLayout({ title, message, children }: Props) {
     <SafeAreaView style={[styles.screen, { backgroundColor: colors.ground }]}>
       <LinearGradient
         colors={[colors.accentGlow, `${colors.accent}00`]}
-        start={{ x: 0.2, y: 0 }}
-        end={{ x: 0.5, y: 0.5 }}
+        locations={[0, 0.5]}
         style={StyleSheet.absoluteFill}
       />
       <KeyboardAwareScrollView
@@ -33,7 +32,9 @@ export function AuthLayout({ title, message, children }: Props) {
         contentContainerStyle={styles.content}
       >
         <View style={styles.header}>
-          <Logo />
+          <View style={styles.logo}>
+            <Logo />
+          </View>
           <Text role="heading" variant="title" align="center">
             {title}
           </Text>
@@ -52,5 +53,6 @@ export function AuthLayout({ title, message, children }: Props) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'center', gap: space.md, padding: space.xxl },
-  header: { alignItems: 'center', gap: space.md, marginBottom: space.lg },
+  header: { gap: space.md, marginBottom: space.lg },
+  logo: { alignSelf: 'center' },
 });

@@ -1,10 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useSnackbar } from '../../components/SnackbarProvider';
+import { Text } from '../../components/Text';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { requestSignInCode } from '../../store/accountActions';
 import { useAppDispatch } from '../../store/hooks';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -37,13 +40,25 @@ export function ResendButton({ email, onSent }: { email: string; onSent: () => v
     onSent();
   }
 
+  if (secondsLeft > 0) {
+    return (
+      <View style={styles.countdown}>
+        <Text variant="label" color="muted" align="center">
+          {t('auth.resendIn', { seconds: secondsLeft })}
+        </Text>
+      </View>
+    );
+  }
   return (
     <Button
       variant="text"
-      label={secondsLeft > 0 ? t('auth.resendIn', { seconds: secondsLeft }) : t('auth.resend')}
-      disabled={secondsLeft > 0}
+      label={t('auth.resend')}
       loading={isRunning}
       onPress={() => runAction(resendCode)}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});

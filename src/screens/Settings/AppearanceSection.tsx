@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ChoiceChips } from '../../components/ChoiceChips';
 import { Row } from '../../components/Row';
+import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { useAppSelector } from '../../store/hooks';
 import { APPEARANCES } from '../../store/preferencesSlice';
 import { ACCENT_NAMES } from '../../theme/colors';
@@ -15,8 +15,7 @@ export function AppearanceSection() {
   return (
     <SettingsSection title={t('settings.sections.appearance')}>
       <ControlRow label={t('settings.appearance.theme')}>
-        <ChoiceChips
-          label={t('settings.appearance.theme')}
+        <SegmentedTabs
           options={APPEARANCES.map((value) => ({
             value,
             label: t(`settings.appearance.themes.${value}`),

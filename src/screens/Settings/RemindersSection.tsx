@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { REMINDER_LEAD_MINUTES } from '../../../domain/reminders';
-import { ChoiceChips } from '../../components/ChoiceChips';
 import { useDialog } from '../../components/DialogProvider';
 import { SwitchRow } from '../../components/form/SwitchRow';
+import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { useServices } from '../../device/services';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsForeground } from '../../hooks/useIsForeground';
@@ -64,8 +64,7 @@ export function RemindersSection() {
       />
       {isOn && (
         <ControlRow label={t('settings.reminders.lead')}>
-          <ChoiceChips
-            label={t('settings.reminders.lead')}
+          <SegmentedTabs
             options={leadOptions}
             value={reminderLeadMinutes}
             onChange={(minutes) => updatePreferences({ reminderLeadMinutes: minutes })}
