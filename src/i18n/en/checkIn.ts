@@ -1,6 +1,5 @@
 export const checkIn = {
   title: 'Check-in',
-  status: { scheduled: 'Scheduled', live: 'Live', closed: 'Closed', cancelled: 'Cancelled' },
   offlineLoad: 'Sessions more than two weeks from today load when you are back online.',
   deleted: {
     title: 'This session has been deleted',

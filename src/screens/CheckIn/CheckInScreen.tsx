@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isInRange } from '../../../domain/time';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
 import { LoadStatus } from '../../components/LoadStatus';
@@ -16,7 +17,7 @@ function useLoadedSession(sessionId: string) {
   const session = useRecords((records) => records.get('sessions', sessionId));
   const date = session && toDate(session.startsAt);
   const isCached = useAppSelector(({ data: { position } }) =>
-    Boolean(date && position && date >= position.window.from && date <= position.window.to),
+    Boolean(date && position && isInRange(date, position.window)),
   );
   // A cached session that disappears was deleted, so there is nothing to load.
   const [wasCached] = useState(isCached);

@@ -1,19 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Session, SessionStatus } from '../../../domain/records';
 import { MenuButton } from '../../components/MenuButton';
-import { Pill } from '../../components/Pill';
 import { useIsOwner } from '../../store/hooks';
-import type { Tone } from '../../theme/colors';
 import { space } from '../../theme/tokens';
-
-const STATUS_TONES: Record<SessionStatus, Tone> = {
-  scheduled: 'neutral',
-  live: 'accent',
-  closed: 'neutral',
-  cancelled: 'due',
-};
+import { SessionStatusPill } from '../Diary/SessionStatusPill';
 
 interface Props {
   session: Session;
@@ -28,11 +20,9 @@ export function HeaderActions({ session, status, onShowSummary }: Props) {
   const params = { sessionId: session.id };
   return (
     <>
-      <Pill
-        label={t(`checkIn.status.${status}`)}
-        tone={STATUS_TONES[status]}
-        style={!isOwner && styles.lastAction}
-      />
+      <View style={!isOwner && styles.lastAction}>
+        <SessionStatusPill status={status} />
+      </View>
       {isOwner && (
         <MenuButton
           title={session.title}

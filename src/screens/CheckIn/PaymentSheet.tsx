@@ -128,7 +128,7 @@ function EntrySheet({ entry, onClose }: { entry: RosterEntry; onClose: () => voi
             onPress={() => actions.openSheet({ name: 'settleDues', memberId: member.id })}
           />
         )}
-        {isOwner && canEdit && (
+        {isOwner && canEdit && !isSettled && (
           <SheetButton
             label={t('checkIn.sheet.sellCard')}
             onPress={() => closeAndRun(() => actions.runShortcut(entry, 'sellCard'))}

@@ -3,7 +3,7 @@ import compact from 'lodash/compact';
 import type { RosterEntry } from '../../../domain/checkIn/roster';
 import { getStampBalance } from '../../../domain/checkIn/shortcut';
 import type { Instant, Money } from '../../../domain/records';
-import { LOW_STAMP_COUNT } from '../../../domain/stampCards';
+import { isLowOnStamps } from '../../../domain/stampCards';
 import type { Formatters } from '../../hooks/useFormat';
 import type { ColorName } from '../../theme/colors';
 
@@ -33,7 +33,7 @@ function describeStamps(entry: RosterEntry, startsAt: Instant, t: TFunction): De
   if (balance.state !== 'usable') return { text: t(`checkIn.row.${balance.state}`) };
   return {
     text: t(`checkIn.row.${getStampCountKey(entry)}`, { count: balance.count }),
-    color: balance.count <= LOW_STAMP_COUNT ? 'warning' : undefined,
+    color: isLowOnStamps(entry.cards, startsAt) ? 'warning' : undefined,
   };
 }
 
