@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { App } from '../../App';
 import { createHttpClient } from '../../src/api/httpClient';
 import { nativeServices } from '../../src/device/nativeServices';
+import { BaselineRoster } from './BaselineRoster';
 import { browserServices } from './browserServices';
 import { localBilling } from './localBilling';
 
@@ -13,5 +14,8 @@ declare global {
 
 const api = createHttpClient(globalThis.STAMPROLL_API_URL ?? process.env.EXPO_PUBLIC_API_URL ?? '');
 const deviceServices = Platform.OS === 'web' ? browserServices : nativeServices;
+const isBaseline = Platform.OS === 'web' && location.search === '?baseline';
 
-registerRootComponent(() => <App api={api} billing={localBilling} {...deviceServices} />);
+registerRootComponent(() =>
+  isBaseline ? <BaselineRoster /> : <App api={api} billing={localBilling} {...deviceServices} />,
+);

@@ -1,6 +1,6 @@
 import partition from 'lodash/partition';
 import { getAttendanceId } from '../ids';
-import { getFullName, searchMembers, sortMembersByName } from '../members';
+import { findLikelyDuplicate, searchMembers, sortMembersByName, splitFullName } from '../members';
 import type {
   Attendance,
   Booking,
@@ -12,7 +12,6 @@ import type {
 } from '../records';
 import { countPlacesTaken, listConfirmedBookings, listRegulars } from '../sessions';
 import type { RecordReader } from '../store/recordReader';
-import { normalizeText } from '../text';
 
 /** Bounds the rows that one keystroke renders, whatever the studio's size. */
 export const MAX_WALK_IN_MATCHES = 10;
@@ -93,24 +92,25 @@ export function getRosterIds(
   ]);
 }
 
-/** Matches `query` against the roster and then all other members, archived ones last. */
+/** Matches `query` against the roster, then all others: exact names first, archived members last. */
 export function searchRoster(
-  members: readonly Member[],
+  membersByName: readonly Member[],
   rosterIds: readonly string[],
   query: string,
 ): RosterMatches {
   const rosterIdSet = new Set(rosterIds);
-  const matches = sortMembersByName(searchMembers(members, query));
-  const [onRoster, others] = partition(matches, ({ id }) => rosterIdSet.has(id));
-  const [archived, active] = partition(others, 'archived');
-  const walkIns = [...active, ...archived].slice(0, MAX_WALK_IN_MATCHES);
+  const identity = { ...splitFullName(query), email: null, phone: null };
+  const [namesakes, partialMatches] = partition(searchMembers(membersByName, query), (member) =>
+    findLikelyDuplicate([member], identity),
+  );
+  const [archived, active] = partition(partialMatches, 'archived');
+  const matchIds = [...namesakes, ...active, ...archived].map(({ id }) => id);
+  const [matchingRosterIds, otherIds] = partition(matchIds, (id) => rosterIdSet.has(id));
   return {
-    rosterIds: onRoster.map(({ id }) => id),
-    walkInIds: walkIns.map(({ id }) => id),
-    omittedCount: others.length - walkIns.length,
-    hasNamesake: [...onRoster, ...walkIns].some(
-      (member) => normalizeText(getFullName(member)) === normalizeText(query),
-    ),
+    rosterIds: matchingRosterIds,
+    walkInIds: otherIds.slice(0, MAX_WALK_IN_MATCHES),
+    omittedCount: Math.max(0, otherIds.length - MAX_WALK_IN_MATCHES),
+    hasNamesake: namesakes.length > 0,
   };
 }
 

@@ -188,7 +188,7 @@ test('the payment sheet rejects a malformed amount and accepts a corrected one',
   await createClass(owner, [BEN]);
   const page = await openSession(await openApp(owner));
   await getChip(page, BEN).click();
-  await expect(getButton(page, 'Stamp No card')).toBeDisabled();
+  await expect(getButton(page, 'Stamp No stamp card')).toBeDisabled();
 
   await getField(page, 'Amount').fill('eight');
   await getButton(page, 'Card').click();

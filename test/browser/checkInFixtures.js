@@ -1,7 +1,7 @@
 import { splitFullName } from '../../domain/members';
 import { addMilliseconds, MINUTE_MS } from '../../domain/time';
 import { buildClassTemplate, buildMember, buildSession } from '../../dev/writeBuilders';
-import { getButton, test as base } from './fixtures';
+import { test as base } from './fixtures';
 
 /** Returns a zone where it is now 12:xx, so that no test crosses the studio's midnight. */
 function getMiddayTimeZone() {

@@ -8,10 +8,10 @@ import { CheckMark } from '../../components/CheckMark';
 import { Icon } from '../../components/Icon';
 import { Fill } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { useFormat } from '../../hooks/useFormat';
 import { space } from '../../theme/tokens';
 import { listEntryDetails } from './entryDetails';
+import { LegibleTouchable } from './LegibleTouchable';
 
 const LINE_HEIGHT = 18;
 /** Two lines of name and one of details. Reserving them keeps the height constant across a tap. */
@@ -21,7 +21,7 @@ interface Props {
   entry: RosterEntry;
   startsAt: Instant;
   fontScale: number;
-  /** Undefined makes the toggle read-only, without dimming the name. */
+  /** Undefined makes the toggle read-only. */
   onPress: (() => void) | undefined;
 }
 
@@ -43,11 +43,11 @@ export function AttendanceToggle({ entry, startsAt, fontScale, onPress }: Props)
   );
 
   return (
-    <Touchable
+    <LegibleTouchable
       role="checkbox"
       aria-checked={attended}
       aria-label={[...labelParts].join(', ')}
-      aria-disabled={!onPress}
+      disabled={!onPress}
       onPress={onPress}
       style={[styles.toggle, { minHeight: TEXT_HEIGHT * fontScale + space.md }]}
     >
@@ -68,7 +68,7 @@ export function AttendanceToggle({ entry, startsAt, fontScale, onPress }: Props)
           </Text>
         </View>
       </Fill>
-    </Touchable>
+    </LegibleTouchable>
   );
 }
 

@@ -4,6 +4,7 @@ import { buildUndoWrite, type RosterAction } from '../../../domain/checkIn/undo'
 import type { RecordReader } from '../../../domain/store/recordReader';
 import { Fill } from '../../components/Row';
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';
+import { useTapLock } from '../../hooks/useTapLock';
 import { useIsOwner, useRecords } from '../../store/hooks';
 import { SellCardSheet } from '../Cards/SellCardSheet';
 import { SettleDuesSheet } from '../Members/SettleDuesSheet';
@@ -18,7 +19,6 @@ import {
 import { PaymentSheet } from './PaymentSheet';
 import { useCheckInActions } from './useCheckInActions';
 import { useGetRecords } from './useGetRecords';
-import { useTapLock } from './useTapLock';
 
 /** Holds the state of check-in and hosts its sheets, so that a tap does not re-render `children`. */
 export function CheckInProvider({
@@ -79,7 +79,9 @@ export function CheckInProvider({
     <CheckInContext value={checkIn}>
       <RosterIdsContext value={rosterIds}>
         <UndoContext value={{ lastAction, undoAction }}>
-          <Fill style={lockStyle}>{children}</Fill>
+          <Fill collapsable={false} style={lockStyle}>
+            {children}
+          </Fill>
         </UndoContext>
       </RosterIdsContext>
       {sheet?.name === 'payment' && <PaymentSheet memberId={sheet.memberId} onClose={closeSheet} />}

@@ -20,7 +20,7 @@ export function HeaderActions({ session, status, onShowSummary }: Props) {
   const params = { sessionId: session.id };
   return (
     <>
-      <View style={!isOwner && styles.lastAction}>
+      <View style={[styles.status, !isOwner && styles.lastAction]}>
         <SessionStatusPill status={status} />
       </View>
       {isOwner && (
@@ -53,5 +53,7 @@ export function HeaderActions({ session, status, onShowSummary }: Props) {
 }
 
 const styles = StyleSheet.create({
+  // The first check-in adds the "Live" pill, which must not rewrap the title and move the rows.
+  status: { minWidth: 56 },
   lastAction: { marginRight: space.md },
 });

@@ -8,12 +8,12 @@ import { Icon } from '../../components/Icon';
 import { METHOD_TONES } from '../../components/paymentAppearance';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { joinDetails, useFormat } from '../../hooks/useFormat';
 import { useStudio } from '../../hooks/useStudio';
 import { TONES } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, space } from '../../theme/tokens';
+import { LegibleTouchable } from './LegibleTouchable';
 
 interface TileProps {
   method: PaymentMethod;
@@ -28,10 +28,10 @@ function MethodTile({ method, detail, isCurrent, disabled, onSelect }: TileProps
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { text, ground } = disabled
-    ? ({ text: 'text', ground: 'raised' } as const)
+    ? ({ text: 'muted', ground: 'raised' } as const)
     : TONES[METHOD_TONES[method]];
   return (
-    <Touchable
+    <LegibleTouchable
       disabled={disabled}
       onPress={() => onSelect(method)}
       style={[
@@ -50,7 +50,7 @@ function MethodTile({ method, detail, isCurrent, disabled, onSelect }: TileProps
         </Text>
       )}
       {isCurrent && <Icon name="checkCircle" size={20} color={text} weight="fill" />}
-    </Touchable>
+    </LegibleTouchable>
   );
 }
 

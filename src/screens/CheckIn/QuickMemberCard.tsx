@@ -4,8 +4,8 @@ import { memberSetSchema } from '../../../domain/schemas/member';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
+import { useTapLock } from '../../hooks/useTapLock';
 import { useCheckIn } from './checkInContext';
-import { useTapLock } from './useTapLock';
 
 export function QuickMemberCard({ query, hasNamesake }: { query: string; hasNamesake: boolean }) {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { getRosterEntry } from '../../../domain/checkIn/roster';
 import { getShortcut } from '../../../domain/checkIn/shortcut';
 import { getFullName } from '../../../domain/members';
 import type { RecordReader } from '../../../domain/store/recordReader';
+import { useTapLock } from '../../hooks/useTapLock';
 import { useRecords } from '../../store/hooks';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, space } from '../../theme/tokens';
@@ -12,7 +13,6 @@ import { useCheckIn } from './checkInContext';
 import { PaymentChip } from './PaymentChip';
 import { SHORTCUT_HEIGHT, ShortcutButton, ShortcutLabel } from './ShortcutButton';
 import { SwipeRow } from './SwipeRow';
-import { useTapLock } from './useTapLock';
 
 /** Above this font scale, the payment controls move below the name. */
 const MAX_INLINE_FONT_SCALE = 1.25;

@@ -1,7 +1,9 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { searchRoster } from '../../../domain/checkIn/roster';
+import { sortMembersByName } from '../../../domain/members';
 import { CardList } from '../../components/CardList';
 import { EmptyView } from '../../components/EmptyView';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -25,6 +27,8 @@ interface Item {
   key: string;
 }
 
+const getSortedMembers = weakMapMemoize(sortMembersByName);
+
 function buildSection(title: string, memberIds: readonly string[]): Item[] {
   if (memberIds.length === 0) return [];
   return [
@@ -42,7 +46,7 @@ export const SearchResults = memo(function SearchResults({ query, rosterIds }: R
   const { canEdit } = useCheckIn();
   const members = useRecords((records) => records.list('members'));
   const matches = useMemo(
-    () => searchRoster(members, rosterIds, query),
+    () => searchRoster(getSortedMembers(members), rosterIds, query),
     [members, rosterIds, query],
   );
 
