@@ -4,6 +4,8 @@ import type { Money, MoneyMethod, PaymentMethod } from './records';
 export const MAX_AMOUNT: Money = 9_999_999_999;
 
 const CURRENCY_AFFIX = /^[^\d\s.,+\-−–()]{1,4}\s*|\s*[^\d\s.,+\-−–()%]{1,4}\.?$/g;
+/** "50p" and "2k" are not 50 and 2 units of the currency. */
+const SCALING_SUFFIX = /\d\s*[pc¢k]\s*$/i;
 const PLAIN_AMOUNT = /^(\d*)(?:[.,](\d{0,2}))?$/;
 const GROUPED_AMOUNTS = [
   /^(\d{1,3}(?:,\d{3})+)\.(\d{1,2})$/,
@@ -18,7 +20,7 @@ const GROUPED_AMOUNTS = [
  */
 export function parseMoney(text: string): Money | null {
   const digits = text.trim().replace(CURRENCY_AFFIX, '');
-  if (!/\d/.test(digits)) return null;
+  if (!/\d/.test(digits) || SCALING_SUFFIX.test(text)) return null;
   for (const pattern of [PLAIN_AMOUNT, ...GROUPED_AMOUNTS]) {
     const match = pattern.exec(digits);
     if (!match) continue;
