@@ -6,7 +6,14 @@ import {
   type PropsWithChildren,
   type SetStateAction,
 } from 'react';
-import { Keyboard, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -14,6 +21,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createRequiredContext } from '../hooks/createRequiredContext';
 import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
 import { StudioContext } from '../hooks/useStudio';
+import { useTapLock } from '../hooks/useTapLock';
 import { useTheme } from '../theme/ThemeProvider';
 import { MOTION_DURATION_MS, space } from '../theme/tokens';
 import { Fill } from './Row';
@@ -49,6 +57,7 @@ function OverlayContent({ label, position, onClose, style, children }: Props) {
   const insets = useSafeAreaInsets();
   const setOverlayCount = useSetOverlayCount();
   const progress = useSharedValue(0);
+  const { isLocked } = useTapLock(true);
   useAndroidBackButton(onClose);
 
   useEffect(() => {
@@ -100,6 +109,8 @@ function OverlayContent({ label, position, onClose, style, children }: Props) {
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
+      {/* Absorbs the second tap of a double tap on the control that opened the overlay. */}
+      {isLocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Animated.View>
   );
 }

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 const DOUBLE_TAP_INTERVAL_MS = 350;
 
 /** After `lockTaps`, a view with `lockStyle` ignores the second tap of a double tap. */
-export function useTapLock() {
-  const [isLocked, setIsLocked] = useState(false);
+export function useTapLock(isInitiallyLocked = false) {
+  const [isLocked, setIsLocked] = useState(isInitiallyLocked);
   useEffect(() => {
     if (!isLocked) return undefined;
     const timer = setTimeout(() => setIsLocked(false), DOUBLE_TAP_INTERVAL_MS);
