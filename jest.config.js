@@ -18,6 +18,7 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   testTimeout: 60_000,
   projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     fakeTimers: { enableGlobally: true },
     testMatch: ['<rootDir>/test/components/**/*.test.js'],
