@@ -134,6 +134,11 @@ export function getWeekday(date: LocalDate): number {
   return dayjs.utc(date).day();
 }
 
+/** Returns the first date on or after `date` that falls on `weekday`. */
+export function findNextWeekday(date: LocalDate, weekday: number): LocalDate {
+  return addDays(date, (weekday - getWeekday(date) + 7) % 7);
+}
+
 /** Returns Monday to Sunday of the week that contains `date`. */
 export function getWeekRange(date: LocalDate): DateRange {
   const from = addDays(date, -((getWeekday(date) + 6) % 7));

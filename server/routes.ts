@@ -7,6 +7,7 @@ import { registerHealthRoute } from './http/health';
 import type { Server } from './http/server';
 import { registerInsightsRoutes } from './insights/routes';
 import { registerMemberRoutes } from './members/routes';
+import { registerScheduleRoutes } from './schedule/routes';
 import { registerStudioRoutes } from './studios/routes';
 import { registerSyncRoutes } from './sync/routes';
 import { registerTeamRoutes } from './team/routes';
@@ -21,6 +22,7 @@ const FEATURES: RegisterRoutes[] = [
   registerHealthRoute,
   registerInsightsRoutes,
   registerMemberRoutes,
+  registerScheduleRoutes,
   registerStudioRoutes,
   registerSyncRoutes,
   registerTeamRoutes,

@@ -3,7 +3,7 @@ import type { Session } from '../../records';
 import { DEFAULT_CLASS_COLOUR } from '../../schemas/classes';
 import { getClosingTime, hasAttendees } from '../../sessions';
 import { getUnpaidChoice, setClassPayment } from '../classPayment';
-import { assertNotDeleted, requireSession, type WriteContext } from '../context';
+import { assertNotDeleted, getSessionSubject, requireSession, type WriteContext } from '../context';
 import { RefusalError } from '../refusal';
 import type { Payload } from '../write';
 import { bookMember } from './bookings';
@@ -18,6 +18,13 @@ function bookMembers(
       sessionId,
       memberId,
     });
+  }
+}
+
+/** Payments hold a copy of their session's title and start, which must follow an edit. */
+function updatePaymentSubjects({ draft }: WriteContext, session: Session): void {
+  for (const payment of draft.listBy('paymentsBySession', session.id)) {
+    draft.patch('payments', payment.id, getSessionSubject(session));
   }
 }
 
@@ -84,6 +91,7 @@ export function updateSession(
   const { status, blanksAsDue, refundPaymentIds, bookMemberIds, ...fields } = payload;
   const session = { ...requireSession(context, id), ...fields, updatedAt: context.at };
   context.draft.put('sessions', session);
+  if (fields.title || fields.startsAt) updatePaymentSubjects(context, session);
   if (status === 'closed') closeSession(context, session, blanksAsDue);
   if (status === 'cancelled') cancelSession(context, session, refundPaymentIds);
   if (status === 'scheduled') context.draft.patch('sessions', id, { status, closedAt: null });

@@ -1,1 +1,88 @@
-export const templates = {};
+export const templates = {
+  tab: { classes: 'Classes', stampCards: 'Stamp cards' },
+  add: 'Add class template',
+  search: 'Find a class',
+  emptyTitle: 'No class templates yet',
+  schedule: 'Schedule',
+  extend: 'Extend',
+  actionOn: '{{action}} {{title}}',
+  anyDay: 'Any day',
+  anyTime: 'Any time',
+  everyWeek: '{{weekday}}s',
+  places_one: '{{count}} place',
+  places_other: '{{count}} places',
+  end: {
+    none: 'Not in the diary',
+    past: 'Ended {{date}}',
+    thisWeek: 'Ends this week',
+    nextWeek: 'Ends next week',
+    later: 'In the diary to {{date}}',
+  },
+  editor: {
+    newTitle: 'New class template',
+    editTitle: 'Edit class template',
+    weekday: 'Day',
+    saved: 'Template saved',
+    duplicate: 'Duplicate',
+    duplicateHint: 'The same class on another day',
+    delete: 'Delete template',
+    deleteTitle: 'Delete {{title}}?',
+    deleteMessage:
+      'Its sessions stay in the diary, but its regulars will no longer be listed in them unless they are booked or checked in.',
+  },
+  regulars: {
+    label: 'Regulars',
+    choose: 'Choose regulars',
+    search: 'Find a member',
+    hint: 'Regulars are on the register of every session of this class.',
+    noMembers: 'There are no members yet. Add them in the Members tab.',
+    count_zero: 'No regulars',
+    count_one: '{{count}} regular',
+    count_other: '{{count}} regulars',
+  },
+  future: {
+    title_one: 'Update {{count}} future session too?',
+    title_other: 'Update {{count}} future sessions too?',
+    message: 'Only what you edited will change.',
+    templateOnly: 'Save template only',
+    offlineTitle: 'Save only the template?',
+    offlineMessage:
+      'Updating the sessions already in the diary needs a connection. They will stay as they are.',
+  },
+  plan: {
+    firstDate: 'First date',
+    dates: 'Dates',
+    datesHint: 'Untick any to skip',
+    status: {
+      scheduled: 'Already in the diary',
+      cancelled: 'Cancelled. You can restore it in the diary.',
+    },
+    confirm_zero: 'Add sessions',
+    confirm_one: 'Add {{count}} session',
+    confirm_other: 'Add {{count}} sessions',
+    skipped_one: '{{count}} date was already in the diary',
+    skipped_other: '{{count}} dates were already in the diary',
+    offline:
+      'Checking the dates needs a connection. Without one, tap + in the Diary and switch on Repeat weekly.',
+    deleted: 'This template has been deleted.',
+  },
+  help: {
+    title: 'Using templates',
+    classes: {
+      title: 'Describe a class once',
+      text: 'Each session copies its template. Tap a template to edit, duplicate or delete it; past sessions never change.',
+    },
+    schedule: {
+      title: 'Schedule a term',
+      text: 'Schedule or Extend adds up to 26 weeks at once, and never the same date twice.',
+    },
+    regulars: {
+      title: 'Choose the regulars',
+      text: 'They are on every register of the class, and hold a place once they are booked in.',
+    },
+    stampCards: {
+      title: 'Set up stamp cards',
+      text: 'Give a card its stamps, price and validity, then sell it at check-in or from a profile. Cards already sold never change.',
+    },
+  },
+};

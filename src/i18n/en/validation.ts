@@ -15,6 +15,7 @@ export const validation = {
   extensionDays: 'Enter 1 to 366 days.',
   firstName: 'Enter a first name of up to 60 characters.',
   invalid: 'Check this entry.',
+  lastDay: 'Choose a day up to a year after the first.',
   lastName: 'Use up to 60 characters.',
   location: 'Use up to 100 characters.',
   name: 'Enter a name of up to 60 characters.',

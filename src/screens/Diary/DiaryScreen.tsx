@@ -14,6 +14,7 @@ import { MonthSheet } from './calendar/MonthSheet';
 import { WeekStrip } from './calendar/WeekStrip';
 import { DiaryHelpButton } from './DiaryHelpButton';
 import { DiaryList } from './DiaryList';
+import { DiaryMenu } from './DiaryMenu';
 import { DiaryToolbar } from './DiaryToolbar';
 import type { DiaryView } from './useDiaryRows';
 import { useSelectedDate } from './useSelectedDate';
@@ -46,6 +47,7 @@ export function DiaryScreen() {
             onPress={() => setIsMonthOpen(true)}
           />
           <DiaryHelpButton />
+          {isOwner && <DiaryMenu selectedDate={selectedDate} />}
         </>
       }
       headerContent={<WeekStrip selectedDate={selectedDate} today={today} onSelect={selectDate} />}

@@ -1,3 +1,4 @@
 export type DiaryRoutes = {
   SessionEditor: { sessionId?: string; templateId?: string; date?: string };
+  TimeOff: { date: string };
 };

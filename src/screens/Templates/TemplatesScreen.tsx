@@ -1,5 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { HelpButton } from '../../components/HelpButton';
 import { Screen } from '../../components/Screen';
+import { SegmentedTabs } from '../../components/SegmentedTabs';
+import { space } from '../../theme/tokens';
+import { CardTemplateList } from '../Cards/CardTemplateList';
+import { ClassTemplateList } from './ClassTemplateList';
+
+const TABS = ['classes', 'stampCards'] as const;
+
+const TIPS = [
+  ['classes', 'templates'],
+  ['schedule', 'calendarAdd'],
+  ['regulars', 'members'],
+  ['stampCards', 'stampCard'],
+] as const;
 
 export function TemplatesScreen() {
-  return <Screen title="Templates" />;
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('classes');
+  const tips = TIPS.map(([key, icon]) => ({
+    icon,
+    ...t(`templates.help.${key}`, { returnObjects: true }),
+  }));
+  return (
+    <Screen
+      title={t('common.tab.Templates')}
+      actions={<HelpButton title={t('templates.help.title')} tips={tips} />}
+    >
+      <View style={styles.tabs}>
+        <SegmentedTabs
+          options={TABS.map((value) => ({ value, label: t(`templates.tab.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      </View>
+      {tab === 'classes' ? <ClassTemplateList /> : <CardTemplateList />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: space.lg, paddingTop: space.md },
+});

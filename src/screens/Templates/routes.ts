@@ -1,3 +1,5 @@
 export type TemplatesRoutes = {
-  ClassTemplateEditor: { templateId?: string };
+  /** `copyFromId` starts a new template with another one's values. */
+  ClassTemplateEditor: { templateId?: string; copyFromId?: string };
+  ScheduleTemplate: { templateId: string };
 };

@@ -8,6 +8,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Fill, Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { useLoadedRecords } from '../../../sync/useLoadedRecords';
 import { CalendarDay, CalendarStateContext, DAY_HEIGHT, type CalendarState } from './CalendarDay';
 import { WeekdayNames } from './WeekdayNames';
 
@@ -21,10 +22,16 @@ interface Props extends Omit<CalendarState, 'visibleRange'> {
 export function MonthSheet({ onClose, ...state }: Props) {
   const { t } = useTranslation();
   const [month, setMonth] = useState(getMonthRange(state.selectedDate));
+  const { status } = useLoadedRecords(`/schedule/sessions?from=${month.from}&to=${month.to}`);
+  const isIncomplete = status === 'offline' || status === 'failed';
   const moveMonth = (monthCount: number) =>
     setMonth(({ from }) => getMonthRange(addMonths(from, monthCount)));
   return (
-    <Sheet title={t('diary.goToDate')} onClose={onClose}>
+    <Sheet
+      title={t('diary.goToDate')}
+      subtitle={isIncomplete ? t('diary.monthIncomplete') : undefined}
+      onClose={onClose}
+    >
       <Row>
         <IconButton
           icon="previous"

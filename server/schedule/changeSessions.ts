@@ -1,0 +1,29 @@
+import type { BulkChange, BulkChangePreview } from '../../domain/api/schedule';
+import { planBulkChange, type BulkPlan } from '../../domain/schedule/bulkChange';
+import type { Author } from '../../domain/writes/context';
+import type { StudioChange } from '../sync/changeStudio';
+import { executeWrites } from '../sync/push';
+import { loadTarget, type StudioRead } from './scheduleRepository';
+
+async function loadPlan(read: StudioRead, bulkChange: BulkChange): Promise<BulkPlan> {
+  const records = await loadTarget(read, bulkChange.target);
+  return planBulkChange({ records, timeZone: read.studio.timeZone, now: read.now }, bulkChange);
+}
+
+export async function previewBulkChange(
+  read: StudioRead,
+  bulkChange: BulkChange,
+): Promise<BulkChangePreview> {
+  return (await loadPlan(read, bulkChange)).preview;
+}
+
+/** Plans again under the studio's lock, so a session attended since the preview is left alone. */
+export async function applyBulkChange(
+  change: StudioChange,
+  author: Author,
+  bulkChange: BulkChange,
+): Promise<BulkChangePreview> {
+  const { requests, preview } = await loadPlan(change, bulkChange);
+  if (requests.length > 0) await executeWrites(change, author, requests);
+  return preview;
+}

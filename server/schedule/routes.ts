@@ -1,0 +1,127 @@
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import {
+  bulkChangeSchema,
+  scheduleRangeSchema,
+  scheduleRequestSchema,
+} from '../../domain/api/schedule';
+import type { RecordsResponse } from '../../domain/api/sync';
+import { classDetailsSchema, weeklyRepeatSchema } from '../../domain/schemas/classes';
+import { idSchema } from '../../domain/schemas/fields';
+import { getAuthor } from '../auth/access';
+import type { ServerContext } from '../context';
+import { readConsistently } from '../db/database';
+import type { Server } from '../http/server';
+import { changeStudio } from '../sync/changeStudio';
+import { getStudioTimeZone } from '../sync/snapshotRepository';
+import { applyBulkChange, previewBulkChange } from './changeSessions';
+import { findOverlaps } from './findOverlaps';
+import { loadSessionsInRange, type StudioRead } from './scheduleRepository';
+import { previewSchedule, scheduleTemplate } from './scheduleTemplate';
+
+const templateParamsSchema = z.object({ id: idSchema });
+
+export function registerScheduleRoutes(server: Server, context: ServerContext): void {
+  const config = { access: 'owner' } as const;
+
+  function readStudio<T>(
+    request: FastifyRequest,
+    run: (read: StudioRead) => Promise<T>,
+  ): Promise<T> {
+    const id = getAuthor(request).studioId;
+    return readConsistently(context.db, async (trx) => {
+      const timeZone = await getStudioTimeZone(trx, id);
+      return run({ trx, studio: { id, timeZone }, now: context.getNow() });
+    });
+  }
+
+  server.get(
+    '/schedule/sessions',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Get the sessions of a date range without their rosters.',
+        querystring: scheduleRangeSchema,
+      },
+    },
+    async (request): Promise<RecordsResponse> => {
+      const sessions = await readStudio(request, (read) =>
+        loadSessionsInRange(read, request.query),
+      );
+      return { records: { sessions } };
+    },
+  );
+
+  server.post(
+    '/schedule/overlaps',
+    {
+      config,
+      schema: {
+        summary: 'List the sessions that a weekly repeat would overlap.',
+        body: weeklyRepeatSchema.extend({ durationMin: classDetailsSchema.shape.durationMin }),
+      },
+    },
+    (request) => readStudio(request, (read) => findOverlaps(read, request.body)),
+  );
+
+  server.get(
+    '/schedule/templates/:id/dates',
+    {
+      config,
+      schema: {
+        summary: 'Preview 26 weekly dates of a class, marking those already in the Diary.',
+        params: templateParamsSchema,
+        querystring: weeklyRepeatSchema.omit({ weekCount: true }),
+      },
+    },
+    (request) =>
+      readStudio(request, (read) => previewSchedule(read, request.params.id, request.query)),
+  );
+
+  server.post(
+    '/schedule/templates/:id/sessions',
+    {
+      config,
+      schema: {
+        summary: 'Create sessions from a class template, skipping dates already in the Diary.',
+        params: templateParamsSchema,
+        body: scheduleRequestSchema,
+      },
+    },
+    (request) => {
+      const author = getAuthor(request);
+      return changeStudio(context, author.studioId, (change) =>
+        scheduleTemplate(change, author, request.params.id, request.body),
+      );
+    },
+  );
+
+  server.post(
+    '/schedule/changes/preview',
+    {
+      config,
+      schema: {
+        summary: 'Preview a change to a series, a date range or the future sessions of a template.',
+        body: bulkChangeSchema,
+      },
+    },
+    (request) => readStudio(request, (read) => previewBulkChange(read, request.body)),
+  );
+
+  server.post(
+    '/schedule/changes',
+    {
+      config,
+      schema: {
+        summary: 'Edit, cancel, restore or delete many sessions, leaving attended ones alone.',
+        body: bulkChangeSchema,
+      },
+    },
+    (request) => {
+      const author = getAuthor(request);
+      return changeStudio(context, author.studioId, (change) =>
+        applyBulkChange(change, author, request.body),
+      );
+    },
+  );
+}
