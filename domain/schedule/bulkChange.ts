@@ -20,7 +20,7 @@ import type { WriteRequest } from '../writes/write';
 import { getClientImpact } from './clientImpact';
 import { buildSessionEdit, buildStatusChange, type ScheduleContext } from './sessionWrites';
 
-/** `records` holds exactly the targeted sessions, with their rosters, templates and regulars. */
+/** `records` holds exactly the targeted sessions, with their rosters, templates and members. */
 interface BulkContext extends ScheduleContext {
   now: Instant;
 }

@@ -1,33 +1,30 @@
 import type { ClientImpact } from '../api/schedule';
-import type { Instant, Session } from '../records';
-import { listConfirmedBookings } from '../sessions';
-import type { RecordReader } from '../store/recordReader';
+import { listNotices } from '../booking/notices';
+import type { ChangeSet, Instant } from '../records';
+import { RecordDraft } from '../store/recordDraft';
+import type { RecordStore } from '../store/recordStore';
 import type { WriteRequest } from '../writes/write';
 
-/** Booked clients are told when a session that has not started is cancelled, deleted or moved. */
-function notifiesClients(
-  session: Session | undefined,
-  request: WriteRequest,
-  now: Instant,
-): boolean {
-  if (session?.status !== 'scheduled' || session.startsAt <= now) return false;
-  if (request.type !== 'sessions.update') return request.type === 'sessions.delete';
-  return request.payload.status === 'cancelled' || request.payload.startsAt !== undefined;
+/** Returns what the writes change in the session records themselves. */
+function predictSessionChanges(records: RecordStore, requests: readonly WriteRequest[]): ChangeSet {
+  const draft = new RecordDraft(records);
+  for (const { type, docId, payload } of requests) {
+    const session = records.get('sessions', docId);
+    if (session && type === 'sessions.update') draft.put('sessions', { ...session, ...payload });
+    if (session && type === 'sessions.delete') draft.delete('sessions', docId);
+  }
+  return draft.toChangeSet();
 }
 
 export function getClientImpact(
-  records: RecordReader,
+  records: RecordStore,
   sessionRequests: readonly WriteRequest[],
   now: Instant,
 ): ClientImpact {
-  const notifiedMemberIds = sessionRequests
-    .filter((request) => notifiesClients(records.get('sessions', request.docId), request, now))
-    .flatMap((request) => listConfirmedBookings(records, request.docId))
-    .filter((booking) => booking.email !== null)
-    .map((booking) => booking.memberId);
+  const notices = listNotices(records, predictSessionChanges(records, sessionRequests), now);
   const payments = sessionRequests
     .flatMap((request) => records.listBy('paymentsBySession', request.docId))
     .filter(({ method }) => method === 'cash' || method === 'card')
     .map(({ id, amount }) => ({ id, amount }));
-  return { notifiedCount: new Set(notifiedMemberIds).size, payments };
+  return { notifiedCount: new Set(notices.map(({ booking }) => booking.memberId)).size, payments };
 }

@@ -1,12 +1,12 @@
 import type { LocalDate, Session } from '../records';
 import type { SessionInput } from '../schemas/classes';
 import { listRegulars } from '../sessions';
-import type { RecordReader } from '../store/recordReader';
+import type { RecordStore } from '../store/recordStore';
 import { fromWallTime, toWallTime } from '../time';
 import type { WriteRequest } from '../writes/write';
 
 export interface ScheduleContext {
-  records: RecordReader;
+  records: RecordStore;
   timeZone: string;
 }
 
@@ -16,7 +16,7 @@ interface NewSessions extends Omit<SessionInput, 'date'> {
   seriesId: string | null;
 }
 
-function listRegularIds(records: RecordReader, templateId: string | null): string[] {
+function listRegularIds(records: RecordStore, templateId: string | null): string[] {
   return listRegulars(records, templateId).map((member) => member.id);
 }
 

@@ -3,10 +3,10 @@ import { planBulkChange, type BulkPlan } from '../../domain/schedule/bulkChange'
 import type { Author } from '../../domain/writes/context';
 import type { StudioChange } from '../sync/changeStudio';
 import { executeWrites } from '../sync/push';
-import { loadTarget, type StudioRead } from './scheduleRepository';
+import { loadChangeRecords, type StudioRead } from './scheduleRepository';
 
 async function loadPlan(read: StudioRead, bulkChange: BulkChange): Promise<BulkPlan> {
-  const records = await loadTarget(read, bulkChange.target);
+  const records = await loadChangeRecords(read, bulkChange);
   return planBulkChange({ records, timeZone: read.studio.timeZone, now: read.now }, bulkChange);
 }
 

@@ -2,13 +2,13 @@ import { sql } from 'kysely';
 import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 import type { BulkChange } from '../../domain/api/schedule';
-import type { ClassTemplate, Instant, RecordLists, Session } from '../../domain/records';
+import type { ClassTemplate, Instant, Session } from '../../domain/records';
 import { MAX_DURATION_MIN } from '../../domain/schemas/classes';
 import { RecordStore } from '../../domain/store/recordStore';
 import { addMilliseconds, MINUTE_MS, type DateRange, type Interval } from '../../domain/time';
 import { requireRecord } from '../../domain/writes/refusal';
 import type { Database } from '../db/database';
-import { loadRecords, matchAny, type Condition } from '../db/loadRecords';
+import { loadRecords, matchAny, type Condition, type RecordFilter } from '../db/loadRecords';
 import { loadRosters, matchDateRange } from '../sync/snapshotRepository';
 
 const RECENT_SESSION_LIMIT = 100;
@@ -64,40 +64,42 @@ export function loadRecentTemplateSessions(
   );
 }
 
-export function loadTemplatesWithRegulars(
-  { trx, studio }: StudioRead,
-  templateIds: string[],
-): Promise<RecordLists> {
-  return loadRecords(trx, studio.id, [
+function getTemplateFilters(templateIds: string[]): RecordFilter[] {
+  return [
     ['classTemplates', matchAny('id', templateIds)],
-    ['members', sql`assigned_template_ids && ${templateIds}`],
-  ]);
+    ['members', templateIds.length > 0 ? sql`assigned_template_ids && ${templateIds}` : null],
+  ];
 }
 
-async function matchFollowingSessions(read: StudioRead, sessionId: string): Promise<Condition> {
-  const [session] = await loadSessions(read, sql`id = ${sessionId}`);
+export async function loadTemplateWithRegulars(
+  { trx, studio }: StudioRead,
+  templateId: string,
+): Promise<RecordStore> {
+  return RecordStore.create(await loadRecords(trx, studio.id, getTemplateFilters([templateId])));
+}
+
+async function matchTarget(read: StudioRead, target: BulkChange['target']): Promise<Condition> {
+  if ('from' in target) return matchDateRange('starts_at', target, read.studio.timeZone);
+  if ('templateId' in target)
+    return sql`template_id = ${target.templateId} and starts_at > ${read.now}`;
+  const [session] = await loadSessions(read, sql`id = ${target.sessionId}`);
   const { id, seriesId, startsAt } = requireRecord(session, 'session_deleted');
   return sql`starts_at >= ${startsAt} and (id = ${id} or series_id = ${seriesId})`;
 }
 
-/** Loads the sessions that `target` selects, with the records that a change to them reads. */
-export async function loadTarget(
+/** Loads the sessions that the change targets, with the other records that its plan reads. */
+export async function loadChangeRecords(
   read: StudioRead,
-  target: BulkChange['target'],
+  change: BulkChange,
 ): Promise<RecordStore> {
-  const { trx, studio, now } = read;
-  if ('from' in target) {
-    const inRange = matchDateRange('starts_at', target, studio.timeZone);
-    return RecordStore.create(await loadRosters(trx, studio.id, inRange));
-  }
-  const condition =
-    'sessionId' in target
-      ? await matchFollowingSessions(read, target.sessionId)
-      : sql`template_id = ${target.templateId} and starts_at > ${now}`;
-  const rosters = await loadRosters(trx, studio.id, condition);
-  const templateIds = uniq(compact(rosters.sessions?.map((session) => session.templateId)));
-  return RecordStore.create({
-    ...rosters,
-    ...(await loadTemplatesWithRegulars(read, templateIds)),
-  });
+  const { trx, studio } = read;
+  const rosters = await loadRosters(trx, studio.id, await matchTarget(read, change.target));
+  const { sessions = [], bookings = [] } = rosters;
+  const templateIds = uniq(compact(sessions.map((session) => session.templateId)));
+  const bookedMemberIds = new Set(bookings.map((booking) => booking.memberId));
+  const relatedRecords = await loadRecords(trx, studio.id, [
+    ['members', matchAny('id', bookedMemberIds)],
+    ...('fields' in change ? getTemplateFilters(templateIds) : []),
+  ]);
+  return RecordStore.create({ ...rosters, ...relatedRecords });
 }

@@ -10,7 +10,6 @@ import {
 } from '../../domain/schedule/templateSchedule';
 import { listWeeklyDates } from '../../domain/schedule/weeklyRepeat';
 import { MAX_WEEK_COUNT } from '../../domain/schemas/classes';
-import { RecordStore } from '../../domain/store/recordStore';
 import type { WallTime } from '../../domain/time';
 import type { Author } from '../../domain/writes/context';
 import { requireRecord } from '../../domain/writes/refusal';
@@ -19,7 +18,7 @@ import { executeWrites } from '../sync/push';
 import {
   loadClassSessions,
   loadRecentTemplateSessions,
-  loadTemplatesWithRegulars,
+  loadTemplateWithRegulars,
   type StudioRead,
 } from './scheduleRepository';
 
@@ -30,7 +29,7 @@ async function loadSchedule(
   dates: LocalDate[],
   time: LocalTime,
 ) {
-  const records = RecordStore.create(await loadTemplatesWithRegulars(read, [templateId]));
+  const records = await loadTemplateWithRegulars(read, templateId);
   const template = requireRecord(records.get('classTemplates', templateId));
   const sessions = await loadClassSessions(read, template, {
     from: dates.reduce((earliest, date) => (date < earliest ? date : earliest)),

@@ -177,7 +177,7 @@ export const diary = {
     title: 'Using the Diary',
     checkIn: {
       title: 'Check people in',
-      text: 'The top card opens the class that is on now or next. Tap any session to open its register.',
+      text: 'The top card opens the class that is on now or next. Tap any session to open its roster.',
     },
     places: {
       title: 'What 6/12 means',

@@ -34,7 +34,7 @@ export const templates = {
     label: 'Regulars',
     choose: 'Choose regulars',
     search: 'Find a member',
-    hint: 'Regulars are on the register of every session of this class.',
+    hint: 'Regulars are on the roster of every session of this class.',
     noMembers: 'There are no members yet. Add them in the Members tab.',
     count_zero: 'No regulars',
     count_one: '{{count}} regular',
@@ -78,7 +78,7 @@ export const templates = {
     },
     regulars: {
       title: 'Choose the regulars',
-      text: 'They are on every register of the class, and hold a place once they are booked in.',
+      text: 'They are on every roster of the class, and hold a place once they are booked in.',
     },
     stampCards: {
       title: 'Set up stamp cards',

@@ -5,7 +5,7 @@ import { Pill } from '../../components/Pill';
 const APPEARANCES = {
   live: { tone: 'accent' },
   closed: { tone: 'neutral', icon: 'lock' },
-  cancelled: { tone: 'warning', icon: 'calendarCancel' },
+  cancelled: { tone: 'due', icon: 'calendarCancel' },
 } as const;
 
 /** Renders nothing for a scheduled session, which is the usual case. */

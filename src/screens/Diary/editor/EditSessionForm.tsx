@@ -13,7 +13,6 @@ import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { RowGroup } from '../../../components/RowGroup';
-import { SectionHeading } from '../../../components/SectionHeading';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { joinDetails, useFormat } from '../../../hooks/useFormat';
 import { useStudio } from '../../../hooks/useStudio';
