@@ -1,1 +1,104 @@
-export const booking = {};
+export const booking = {
+  settings: {
+    title: 'Online booking',
+    switch: 'Take bookings online',
+    switchOn: 'Clients can book the sessions you publish.',
+    switchOff: 'Your page lists no sessions. Bookings already made still stand.',
+    published_zero: 'No upcoming sessions are published',
+    published_one: '{{count}} upcoming session is published',
+    published_other: '{{count}} upcoming sessions are published',
+    publishHint: 'Edit a session in the Diary and switch on “Publish to booking page”.',
+    help: {
+      publish: {
+        title: 'Publish, then share',
+        text: 'Clients open your link, pick a published session and give a name and e-mail. They need no account, and pay at the class.',
+      },
+      roster: {
+        title: 'Straight onto the roster',
+        text: 'An e-mail address you already have links to that member. Anyone else becomes a new member.',
+      },
+      mail: {
+        title: 'Clients are kept informed',
+        text: 'They get a confirmation with a link to cancel, and an e-mail if you cancel or move the class.',
+      },
+    },
+  },
+  link: {
+    live: 'Taking bookings',
+    off: 'Switched off',
+    qrCode: 'QR code of your booking link',
+    share: 'Share link',
+    shareQrCode: 'Share QR code',
+    preview: 'Preview',
+    offline: 'Your link and its QR code will appear when you are back online.',
+  },
+  slug: {
+    label: 'Link name',
+    title: 'Change your link',
+    status: {
+      unknown: 'The last part of your link. Use letters, digits and hyphens.',
+      checking: 'Checking…',
+      available: 'This name is available.',
+    },
+    warning: 'If you change it, links and QR codes that you have already shared stop working.',
+  },
+  cutoff: {
+    title: 'Booking cut-off',
+    label: 'Hours before the start',
+    hint: 'Enter 0 to take bookings right up to the start.',
+    summary_zero: 'Booking closes when a session starts',
+    summary_one: 'Booking closes {{count}} hour before a session',
+    summary_other: 'Booking closes {{count}} hours before a session',
+  },
+  session: {
+    title: 'Bookings',
+    placesTaken: 'Places taken',
+    placesLabel: '{{taken}} of {{capacity}} places taken',
+    availability: {
+      open: 'Open for online booking',
+      class_full: 'Class full',
+      booking_disabled: 'Online booking is off',
+      not_published: 'Not published',
+      session_cancelled: 'Session cancelled',
+      booking_closed: 'Online booking has closed',
+    },
+    source: { online: 'Booked online', studio: 'Booked by you' },
+    bookedAs: 'Gave the name {{name}}',
+    cancelled: 'Cancelled',
+    attended: 'Checked in',
+    emptyTitle: 'Nobody has booked',
+    emptyMessage:
+      'Book a member in to hold their place. Online bookings appear here by themselves.',
+    help: {
+      hold: {
+        title: 'A booking holds a place',
+        text: 'Regulars are on the roster anyway, but online clients can take their places until you book them in.',
+      },
+      mail: {
+        title: 'Who gets an e-mail',
+        text: 'Booking someone in sends nothing. If you cancel their booking, or cancel or move the class, everyone with an e-mail address is told.',
+      },
+    },
+  },
+  add: {
+    member: 'Book a member in',
+    search: 'Find a member',
+    nobodyLeft: 'There is nobody left to book in. Add people in the Members tab.',
+    regulars_one: 'Book {{count}} regular in',
+    regulars_other: 'Book {{count}} regulars in',
+    done_one: '{{name}} is booked in.',
+    done_other: '{{count}} people are booked in.',
+    overCapacityTitle: 'Go over capacity?',
+    overCapacityMessage_one: 'That makes {{taken}} people for {{count}} place.',
+    overCapacityMessage_other: 'That makes {{taken}} people for {{count}} places.',
+    overCapacityConfirm: 'Book anyway',
+  },
+  cancel: {
+    label: 'Cancel the booking of {{name}}',
+    title: 'Cancel this booking?',
+    withMail: '{{name}} loses the place and is told by e-mail.',
+    withoutMail: '{{name}} loses the place. No e-mail is sent.',
+    confirm: 'Cancel booking',
+    keep: 'Keep booking',
+  },
+};

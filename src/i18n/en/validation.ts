@@ -28,6 +28,7 @@ export const validation = {
   reason: 'Give a reason of up to 200 characters.',
   remaining: 'Enter a number from 0 up to the card’s total.',
   slug: 'Use 3 to 40 letters, digits and single hyphens.',
+  slugTaken: 'Another studio already uses this name. Try a different one.',
   stamps: 'Enter 1 to 100 stamps.',
   time: 'Choose a time.',
   timeZone: 'Choose a time zone.',

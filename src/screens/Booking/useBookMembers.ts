@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { countPlacesAfterBooking } from '../../../domain/booking/sessionBookings';
+import { getFullName } from '../../../domain/members';
+import type { Member, Session } from '../../../domain/records';
+import { useDialog } from '../../components/DialogProvider';
+import { useSnackbar } from '../../components/SnackbarProvider';
+import { useSubmitWrite } from '../../hooks/useSubmitWrite';
+import { useGetRecords } from '../CheckIn/useGetRecords';
+
+/** Returns a function that books members in with one write, after a warning if they do not fit. */
+export function useBookMembers({ id, capacity }: Session): (members: Member[]) => Promise<void> {
+  const { t } = useTranslation();
+  const { askConfirmation } = useDialog();
+  const showSnackbar = useSnackbar();
+  const submitWrite = useSubmitWrite();
+  const getRecords = useGetRecords();
+
+  async function confirmCapacity(memberIds: string[]): Promise<boolean> {
+    const taken = countPlacesAfterBooking(getRecords(), id, memberIds);
+    if (taken <= capacity) return true;
+    return askConfirmation({
+      title: t('booking.add.overCapacityTitle'),
+      message: t('booking.add.overCapacityMessage', { taken, count: capacity }),
+      confirmLabel: t('booking.add.overCapacityConfirm'),
+    });
+  }
+
+  return async (members) => {
+    const bookMemberIds = members.map((member) => member.id);
+    if (!(await confirmCapacity(bookMemberIds))) return;
+    if (!submitWrite({ type: 'sessions.update', docId: id, payload: { bookMemberIds } })) return;
+    const [name] = members.map(getFullName);
+    showSnackbar({ message: t('booking.add.done', { count: members.length, name }) });
+  };
+}
