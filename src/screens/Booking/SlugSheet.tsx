@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { bookingSettingsSchema } from '../../../domain/schemas/studio';
@@ -14,6 +15,7 @@ import { useSlugStatus } from './useSlugStatus';
 import { useUpdateStudio } from './useUpdateStudio';
 
 const formSchema = bookingSettingsSchema.pick({ slug: true });
+const TAKEN_ERROR = { message: 'slugTaken' };
 
 export function SlugSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
@@ -29,10 +31,13 @@ export function SlugSheet({ onClose }: { onClose: () => void }) {
   const confirmDiscard = useDiscardConfirmation(formState.isDirty);
   const validSlug = formSchema.safeParse(useWatch({ control })).data?.slug ?? null;
   const status = useSlugStatus(validSlug === studio.slug ? null : validSlug);
+  useEffect(() => {
+    if (status === 'taken') setError('slug', TAKEN_ERROR);
+  }, [status, setError]);
 
   const saveSlug = handleSubmit(async ({ slug }) => {
     const { isAvailable } = await fetchAvailability(slug).unwrap();
-    if (!isAvailable) setError('slug', { message: 'slugTaken' });
+    if (!isAvailable) setError('slug', TAKEN_ERROR);
     else if (updateStudio({ slug })) onClose();
   });
 
@@ -48,7 +53,7 @@ export function SlugSheet({ onClose }: { onClose: () => void }) {
         control={control}
         name="slug"
         label={t('booking.slug.label')}
-        hint={t(status === 'taken' ? 'validation.slugTaken' : `booking.slug.status.${status}`)}
+        hint={status === 'taken' ? undefined : t(`booking.slug.status.${status}`)}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
