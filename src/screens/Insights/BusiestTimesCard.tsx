@@ -11,7 +11,7 @@ import { space } from '../../theme/tokens';
 import { ChartCard } from './ChartCard';
 
 /** Opacities between the last two would give neither text colour enough contrast. */
-const LEVEL_OPACITIES = [0.16, 0.32, 0.5, 1];
+const LEVEL_OPACITIES = [0.25, 0.4, 0.55, 1];
 /** Seven columns leave no room for larger text. Screen readers get each row as a sentence. */
 const MAX_GRID_FONT_SCALE = 1.15;
 
@@ -32,7 +32,8 @@ function getCellOpacity(attendance: number, { min, max }: Extent): number | unde
 
 function Cell({ attendance, extent }: { attendance: number; extent: Extent }) {
   const { colors } = useTheme();
-  if (attendance === 0) return <View style={[styles.cell, { backgroundColor: colors.raised }]} />;
+  if (attendance === 0)
+    return <View style={[styles.cell, styles.emptyCell, { backgroundColor: colors.raised }]} />;
   const opacity = getCellOpacity(attendance, extent);
   return (
     <View style={styles.cell}>
@@ -120,5 +121,6 @@ const styles = StyleSheet.create({
   grid: { gap: space.xs },
   hour: { width: 44 },
   cell: { flex: 1, minHeight: 28, borderRadius: 8, justifyContent: 'center', overflow: 'hidden' },
+  emptyCell: { opacity: 0.6 },
   count: { fontSize: 12 },
 });

@@ -17,7 +17,6 @@ import { useLineStyles } from './useLineStyles';
 
 /** A horizontal drag of this distance selects points. A vertical one scrolls the screen. */
 const DRAG_THRESHOLD = 8;
-const HOLD_DURATION_MS = 200;
 
 interface MarkerProps {
   series: TrendSeries;
@@ -70,7 +69,7 @@ export function TrendChart({ series, width, selectedIndex, onSelect }: Props) {
     const tap = Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(selectPoint);
     const hold = Gesture.LongPress()
       .runOnJS(true)
-      .minDuration(HOLD_DURATION_MS)
+
       .onStart(selectPoint);
     return Gesture.Simultaneous(drag, tap, hold);
   }, [layout, onSelect]);

@@ -61,14 +61,16 @@ function renderLine(values: number[], lineStyle: PathProps, isLastPartial: boole
         { data: points.slice(0, -1), opacity: 1 },
       ]
     : [{ data: points, opacity: 1 }];
-  return segments.map(({ data, opacity }) => (
-    <VictoryLine
-      key={opacity}
-      data={data}
-      groupComponent={<G />}
-      dataComponent={<Curve pathComponent={<LinePath lineStyle={{ ...lineStyle, opacity }} />} />}
-    />
-  ));
+  return segments
+    .filter(({ data }) => data.length > 1)
+    .map(({ data, opacity }) => (
+      <VictoryLine
+        key={opacity}
+        data={data}
+        groupComponent={<G />}
+        dataComponent={<Curve pathComponent={<LinePath lineStyle={{ ...lineStyle, opacity }} />} />}
+      />
+    ));
 }
 
 interface Props {

@@ -5,7 +5,7 @@ export const CHART_HEIGHT = 168;
 export const TICK_FONT_SIZE = 12;
 export const TICK_PADDING = 6;
 
-const TICK_CHARACTER_WIDTH = 7.5;
+const TICK_CHARACTER_WIDTH = 7;
 const MAX_VALUE_INTERVALS = 4;
 
 export interface TrendLayout {
@@ -48,9 +48,12 @@ export function createTrendLayout(series: TrendSeries, width: number): TrendLayo
   const step = getTickStep(largestValue, minStep);
   const maxValue = Math.max(1, Math.ceil(largestValue / step)) * step;
   const labelWidth = Math.max(...labels.map(estimateLabelWidth));
-  const left = estimateLabelWidth(formatValue(maxValue));
-  const padding = { top: 8, right: 12, bottom: 24, left };
+  const left = estimateLabelWidth(formatValue(maxValue)) + TICK_PADDING;
+  const padding = { top: 8, right: 8, bottom: 24, left };
   const columnWidth = (width - padding.left - padding.right) / pointCount;
+  const indexTicks = range(0, labels.length, Math.ceil(labelWidth / columnWidth)).filter(
+    (index) => getPointX({ padding, columnWidth }, index) + labelWidth / 2 <= width,
+  );
   return {
     width,
     padding,
@@ -58,11 +61,14 @@ export function createTrendLayout(series: TrendSeries, width: number): TrendLayo
     pointCount,
     maxValue,
     valueTicks: range(0, maxValue + step, step),
-    indexTicks: range(0, labels.length, Math.ceil((labelWidth + TICK_PADDING) / columnWidth)),
+    indexTicks,
   };
 }
 
-export function getPointX({ padding, columnWidth }: TrendLayout, index: number): number {
+export function getPointX(
+  { padding, columnWidth }: Pick<TrendLayout, 'padding' | 'columnWidth'>,
+  index: number,
+): number {
   return padding.left + (index + 0.5) * columnWidth;
 }
 
