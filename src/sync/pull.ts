@@ -10,6 +10,9 @@ import { replayQueue } from './replayQueue';
 import { sendStudioRequest } from './studioRequest';
 import { saveQueue, type StudioStorage } from './studioStorage';
 
+/** On a slow connection, a large snapshot would exceed the default timeout on every attempt. */
+const SNAPSHOT_RETRY_TIMEOUT_MS = 60_000;
+
 interface PullResult {
   records: RecordStore;
   position: SyncPosition;
@@ -31,12 +34,19 @@ function fetchChanges(storage: StudioStorage): AppThunk<Promise<PullResult>> {
   return async (dispatch, getState, { getNow }) => {
     const { confirmed } = getState().data;
     const position = getResumePosition(getState().data, getNow());
+    const isSnapshotRetry = position === null && getState().connection.failureCount > 0;
+    const timeoutMs = isSnapshotRetry ? SNAPSHOT_RETRY_TIMEOUT_MS : undefined;
     const draft = new RecordDraft(confirmed);
     let page: PullResponse | undefined;
     do {
       const query = { since: page?.cursor ?? position?.cursor };
       page = await dispatch(
-        sendStudioRequest<PullResponse>(storage, { method: 'GET', path: '/sync', query }),
+        sendStudioRequest<PullResponse>(storage, {
+          method: 'GET',
+          path: '/sync',
+          query,
+          timeoutMs,
+        }),
       );
       if (!page.snapshot) draft.addChanges(page);
     } while (page.more);

@@ -100,7 +100,7 @@ describe.each([
     await phone.start();
     expect(phone.state.auth.credentials.hasAccessEnded).toBe(true);
     expect(formatEntryList(phone.queue, 'sam@example.org').split('\n')).toEqual([
-      'These Stamproll entries from sam@example.org never reached the studio:',
+      'These Stamproll entries from sam@example.org may not have reached the studio:',
       '• Check in Aisha Rahman · Cash £8 · Vinyasa 60 · Tue 12 Jan 18:00 · Entered Tue 12 Jan 18:00',
     ]);
   });

@@ -20,7 +20,7 @@ export const sync = {
   },
   bannerAction: { attention: 'View', expired: 'Sign in again', unsaved: 'Retry' },
   sending: 'Sending',
-  sendFailed: 'Your changes haven’t been sent yet. They’re kept on this phone.',
+  sendFailed: 'Sending failed. Your changes are kept on this phone.',
   signInAgain: {
     title: 'Sign in again',
     message_zero: 'Your sign-in has run out. Nothing on this phone is lost.',
@@ -50,13 +50,13 @@ export const sync = {
     title: 'Your access has ended',
     message: 'You’ve been taken off this studio’s team, or the studio has been deleted.',
     unsent_one:
-      '{{count}} entry never reached the studio. Pass it on to the owner before you continue.',
+      '{{count}} entry may not have reached the studio. Pass it on to the owner before you continue.',
     unsent_other:
-      '{{count}} entries never reached the studio. Pass them on to the owner before you continue.',
+      '{{count}} entries may not have reached the studio. Pass them on to the owner before you continue.',
     more_one: 'The shared list has {{count}} more.',
     more_other: 'The shared list has {{count}} more.',
     share: 'Share the list',
-    shareHeading: 'These Stamproll entries from {{email}} never reached the studio:',
+    shareHeading: 'These Stamproll entries from {{email}} may not have reached the studio:',
     continue: 'Continue',
     confirmTitle: 'Remove the list from this phone?',
     confirmMessage: 'It can’t be brought back. Make sure the owner has it first.',
@@ -135,6 +135,8 @@ export const sync = {
     restore: 'Restore',
     record: 'Record it',
     dismiss: 'Dismiss',
+    dismissTitle: 'Leave this payment uncounted?',
+    dismissMessage: 'It will leave this list. It isn’t in your takings unless you enter it again.',
     entry: {
       removed: 'Not counted',
       due: 'Was due',
@@ -145,7 +147,7 @@ export const sync = {
     noPayment: 'Removed, with nothing in its place',
     kept: 'Marked as reviewed.',
     restored: 'The payment is recorded.',
-    choice: 'Keep leaves things as they are; Restore brings back {{payment}}.',
+    choice: 'Keep leaves things as they are; Restore records {{payment}} instead.',
     paymentReplaced: {
       title: '{{name}}’s payment was replaced',
       message: 'A phone that hadn’t seen this payment changed it.',

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 import { isMoneyMethod } from '../../../domain/money';
 import { getWritePayment } from '../../../domain/writes/refusedPayment';
@@ -46,7 +47,7 @@ export function RefusedWriteCard({ entry }: { entry: QueueEntry }) {
     <AttentionCard
       icon="warning"
       title={summary}
-      subject={payment ? subject : joinDetails(subject, notes, entered)}
+      subject={payment ? subject : compact([subject, notes, entered]).join('\n')}
       explanation={[
         describeError({ code: entry.refusalCode }),
         !isOwner && isMoneyMethod(payment?.method) && t('sync.refused.ownerTold'),

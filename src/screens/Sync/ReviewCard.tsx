@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { getFullName } from '../../../domain/members';
 import type { Review, ReviewKind } from '../../../domain/records';
 import { canRestoreReview } from '../../../domain/reviews';
-import { Button } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
 import { joinDetails, useFormat } from '../../hooks/useFormat';
 import { useStaffName } from '../../hooks/useStaffName';
@@ -13,7 +12,7 @@ import { useRecords } from '../../store/hooks';
 import { AttentionCard } from './AttentionCard';
 import { describePayment } from './describeEntry';
 import { PaymentRow } from './PaymentRow';
-import { useResolveReview } from './useResolveReview';
+import { ReviewActions } from './ReviewActions';
 
 const KIND_ICONS: Record<ReviewKind, IconName> = {
   paymentReplaced: 'devices',
@@ -29,32 +28,6 @@ const ENTRY_TITLE_KEYS: Partial<Record<ReviewKind, 'due' | 'overlap'>> = {
   mergeOverlap: 'overlap',
 };
 
-function ReviewActions({ review, canRestore }: { review: Review; canRestore: boolean }) {
-  const { t } = useTranslation();
-  const { keepCurrent, restorePayment, isRestoring } = useResolveReview(review);
-  if (!canRestore)
-    return <Button fill variant="tonal" label={t('common.gotIt')} onPress={keepCurrent} />;
-  const isRefusal = review.kind === 'paymentRefused';
-  return (
-    <>
-      <Button
-        fill
-        variant="outline"
-        label={t(isRefusal ? 'sync.review.dismiss' : 'sync.review.keep')}
-        disabled={isRestoring}
-        onPress={keepCurrent}
-      />
-      <Button
-        fill
-        variant="tonal"
-        label={t(isRefusal ? 'sync.review.record' : 'sync.review.restore')}
-        loading={isRestoring}
-        onPress={restorePayment}
-      />
-    </>
-  );
-}
-
 export function ReviewCard({ review }: { review: Review }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -68,7 +41,7 @@ export function ReviewCard({ review }: { review: Review }) {
   const name = member ? getFullName(member) : t('sync.review.deletedMember');
   const replacementKey = kind === 'mergeOverlap' ? 'kept' : 'replacement';
   const describeOrigin = ({ createdBy, createdAt }: Pick<Review, 'createdBy' | 'createdAt'>) =>
-    joinDetails(getStaffName(createdBy), formatDateTime(createdAt));
+    joinDetails(formatDateTime(createdAt), getStaffName(createdBy));
   // The general text for this code addresses an assistant.
   const describeRefusal = (code: string) =>
     code === 'session_closed' ? t('sync.review.afterClosing') : describeError({ code });
