@@ -40,6 +40,8 @@ export const cards = {
   },
   member: {
     none: 'No stamp card in use',
+    moreInUse_one: 'Show {{count}} more card in use',
+    moreInUse_other: 'Show {{count}} more cards in use',
     finished: 'Finished cards',
     hideFinished: 'Hide finished',
     noFinished: 'No finished cards yet.',
@@ -57,9 +59,9 @@ export const cards = {
     expiry: 'Expiry changed',
     void: 'Voided',
     opening: 'Opening balance',
-    uncountedDetail: 'From the old card',
+    uncountedDetail: 'Old record',
     uncounted: 'Not counted',
-    recordedOn: '{{name}}, on {{date}}',
+    recordedOn: 'Recorded {{date}}',
     note: '“{{note}}”',
   },
   feed: {
@@ -116,7 +118,7 @@ export const cards = {
     coverUnpaid_one: 'Put {{count}} unpaid class on this card',
     coverUnpaid_other: 'Put {{count}} unpaid classes on this card',
     clears: 'Clears {{amount}} due',
-    paidBy: 'Tap how it’s paid to sell it',
+    paidBy: 'Tap a payment method to sell',
     sold: '{{card}} sold to {{name}}',
   },
   adjust: {
@@ -138,7 +140,7 @@ export const cards = {
     sale: 'Void sale',
     legacy: 'Void card',
     stamps: 'The card’s stamps are cancelled. This can’t be undone.',
-    money: 'The {{amount}} leaves your takings, so give it back.',
+    money: 'Give back {{amount}}. It leaves your takings.',
     due: 'The {{amount}} is no longer owed.',
     unknownPayment: 'Its payment of {{amount}} is removed with it.',
     settled:

@@ -58,7 +58,9 @@ export function LegacyCardEditorScreen({ route }: ScreenProps<'LegacyCardEditor'
       saveLabel={t('cards.existing.save')}
       onSave={saveCard}
     >
-      <Text color="secondary">{t('cards.existing.explanation')}</Text>
+      <Text color="secondary" testID="legacy-explanation">
+        {t('cards.existing.explanation')}
+      </Text>
       <TextField control={control} name="name" label={t('cards.field.name')} />
       <Row gap="md" align="flex-start">
         <Fill>

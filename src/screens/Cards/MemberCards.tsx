@@ -18,6 +18,9 @@ import { PagingFooter } from './PagingFooter';
 import { useCardText } from './useCardText';
 import { useFinishedCards } from './useFinishedCards';
 
+/** Further cards in use are folded, so that the rest of the profile stays within reach. */
+const MAX_DRAWN_CARDS = 2;
+
 function FinishedCards({ memberId, now }: { memberId: string; now: Instant }) {
   const { t } = useTranslation();
   const { cards, paging } = useFinishedCards({ memberId }, now);
@@ -43,13 +46,16 @@ export function MemberCards({ memberId }: { memberId: string }) {
   const isOwner = useIsOwner();
   const now = useNow();
   const { describeOrigin } = useCardText();
+  const [areAllDrawn, setAreAllDrawn] = useState(false);
   const [isExpanded, setIsExpanded] = useState(false);
   const cards = useRecords((records) => records.listBy('cardsByMember', memberId));
   const usableCards = listUsableCards(cards, now);
+  const drawnCards = areAllDrawn ? usableCards : usableCards.slice(0, MAX_DRAWN_CARDS);
+  const foldedCount = usableCards.length - drawnCards.length;
 
   return (
     <View style={styles.section}>
-      {usableCards.map((card) => (
+      {drawnCards.map((card) => (
         <CardFace
           key={card.id}
           card={card}
@@ -57,6 +63,13 @@ export function MemberCards({ memberId }: { memberId: string }) {
           onPress={() => navigation.navigate('StampCard', { cardId: card.id })}
         />
       ))}
+      {foldedCount > 0 && (
+        <Button
+          variant="tonal"
+          label={t('cards.member.moreInUse', { count: foldedCount })}
+          onPress={() => setAreAllDrawn(true)}
+        />
+      )}
       {usableCards.length === 0 && (
         <RowGroup>
           <ListRow icon="stampCard" title={t('cards.member.none')} />

@@ -39,16 +39,19 @@ export function useEventAppearance(): (event: StampEvent, sale?: Payment) => Eve
     }
     const date = event.sessionStartsAt ? toDate(event.sessionStartsAt) : recordedDate;
     const name = getStaffName(event.createdBy);
-    return joinDetails(
-      event.title,
-      event.type === 'purchase' && sale && getPaymentAppearance(sale).label,
+    const isSameDay = date === recordedDate;
+    const lines = [
       event.correction === 'expiry' && describeValidity(event.expiresAt, event.at),
       event.note && t('cards.activity.note', { note: event.note }),
-      formatDay(date),
-      date === recordedDate
-        ? name
-        : t('cards.activity.recordedOn', { name, date: formatDate(recordedDate) }),
-    );
+      joinDetails(
+        event.type === 'purchase' && sale ? getPaymentAppearance(sale).label : event.title,
+        formatDay(date),
+        isSameDay && name,
+      ),
+      !isSameDay &&
+        joinDetails(t('cards.activity.recordedOn', { date: formatDate(recordedDate) }), name),
+    ];
+    return lines.filter(Boolean).join('\n');
   }
 
   return (event, sale) => {

@@ -55,7 +55,9 @@ export function CardFace({ card, subtitle, onPress }: Props) {
             {validity}
           </Text>
         )}
-        <CardStatusPills card={card} now={now} />
+        <Row wrap gap="xs" style={styles.pills}>
+          <CardStatusPills card={card} now={now} />
+        </Row>
       </Row>
     </GlowPanel>
   );
@@ -63,4 +65,5 @@ export function CardFace({ card, subtitle, onPress }: Props) {
 
 const styles = StyleSheet.create({
   validity: { flexGrow: 1 },
+  pills: { flexShrink: 1 },
 });

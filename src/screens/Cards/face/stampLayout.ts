@@ -18,7 +18,7 @@ function getColumnCount(slotCount: number): number {
     candidates.find((candidate) => slotCount % candidate === 0);
   if (slotCount <= 5) return 5;
   if (slotCount <= 15) return findDivisor(5, 6, 4, 7) ?? 5;
-  if (slotCount <= 32) return findDivisor(6, 7, 8) ?? 7;
+  if (slotCount <= 28) return findDivisor(6, 7, 8, 5) ?? 7;
   if (slotCount <= 60) return 10;
   return slotCount <= 90 ? 15 : 20;
 }
@@ -33,11 +33,13 @@ export function getStampLayout(slotCount: number): StampLayout {
   );
   const columnStep = (GRID_WIDTH - diameter) / (columnCount - 1);
   const rowStep = diameter * (1 + GAP_RATIO);
+  // Fewer stamps than columns are centred.
+  const indent = (Math.max(0, columnCount - slotCount) * columnStep) / 2;
   return {
     diameter,
     height: diameter + (rowCount - 1) * rowStep,
     centers: range(slotCount).map((index) => ({
-      x: diameter / 2 + (index % columnCount) * columnStep,
+      x: indent + diameter / 2 + (index % columnCount) * columnStep,
       y: diameter / 2 + Math.floor(index / columnCount) * rowStep,
     })),
   };

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SALE_METHODS, type SaleMethod } from '../../../../domain/schemas/stampCards';
@@ -10,29 +10,24 @@ import { Touchable } from '../../../components/Touchable';
 import { TONES } from '../../../theme/colors';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { radius, space } from '../../../theme/tokens';
-
-/** The second tap of a double tap that opened the sheet must not sell a card. */
-const DOUBLE_TAP_INTERVAL_MS = 300;
+import { useTapLock } from '../../CheckIn/useTapLock';
 
 export function SaleMethodButtons({ onSelect }: { onSelect: (method: SaleMethod) => void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [isEnabled, setIsEnabled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const { lockStyle, lockTaps } = useTapLock();
+  // The second tap of a double tap that opened the sheet must not sell a card.
+  useLayoutEffect(lockTaps, [lockTaps]);
 
   return (
-    <Row wrap align="stretch">
+    <Row wrap align="stretch" testID="sale-methods">
       {SALE_METHODS.map((method) => {
         const { text, ground } = TONES[METHOD_TONES[method]];
         return (
           <Touchable
             key={method}
-            disabled={!isEnabled}
             onPress={() => onSelect(method)}
-            style={[styles.button, { backgroundColor: colors[ground] }]}
+            style={[styles.button, lockStyle, { backgroundColor: colors[ground] }]}
           >
             <Icon name={method} color={text} weight="duotone" />
             <Text variant="subheading" color={text}>
