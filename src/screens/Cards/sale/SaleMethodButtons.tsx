@@ -1,4 +1,3 @@
-import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SALE_METHODS, type SaleMethod } from '../../../../domain/schemas/stampCards';
@@ -10,14 +9,10 @@ import { Touchable } from '../../../components/Touchable';
 import { TONES } from '../../../theme/colors';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { radius, space } from '../../../theme/tokens';
-import { useTapLock } from '../../CheckIn/useTapLock';
 
 export function SaleMethodButtons({ onSelect }: { onSelect: (method: SaleMethod) => void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { lockStyle, lockTaps } = useTapLock();
-  // The second tap of a double tap that opened the sheet must not sell a card.
-  useLayoutEffect(lockTaps, [lockTaps]);
 
   return (
     <Row wrap align="stretch" testID="sale-methods">
@@ -27,7 +22,7 @@ export function SaleMethodButtons({ onSelect }: { onSelect: (method: SaleMethod)
           <Touchable
             key={method}
             onPress={() => onSelect(method)}
-            style={[styles.button, lockStyle, { backgroundColor: colors[ground] }]}
+            style={[styles.button, { backgroundColor: colors[ground] }]}
           >
             <Icon name={method} color={text} weight="duotone" />
             <Text variant="subheading" color={text}>
