@@ -3,11 +3,13 @@ import { registerBookingPageRoutes } from './booking/page/routes';
 import { registerBookingRoutes } from './booking/routes';
 import { registerCardRoutes } from './cards/routes';
 import type { ServerContext } from './context';
+import { registerExportRoutes } from './exports/routes';
 import { registerHealthRoute } from './http/health';
 import type { Server } from './http/server';
 import { registerInsightsRoutes } from './insights/routes';
 import { registerMemberRoutes } from './members/routes';
 import { registerScheduleRoutes } from './schedule/routes';
+import { registerImportRoutes } from './imports/routes';
 import { registerStudioRoutes } from './studios/routes';
 import { registerSyncRoutes } from './sync/routes';
 import { registerTeamRoutes } from './team/routes';
@@ -23,6 +25,9 @@ const FEATURES: RegisterRoutes[] = [
   registerInsightsRoutes,
   registerMemberRoutes,
   registerScheduleRoutes,
+  registerExportRoutes,
+  registerHealthRoute,
+  registerImportRoutes,
   registerStudioRoutes,
   registerSyncRoutes,
   registerTeamRoutes,

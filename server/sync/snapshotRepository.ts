@@ -27,6 +27,13 @@ export function matchDateRange(column: string, range: DateRange, timeZone: strin
   return sql`${sql.ref(column)} >= ${start} and ${sql.ref(column)} < ${end}`;
 }
 
+export function matchLatestCards(studioId: string): Condition {
+  return sql`id in (
+    select distinct on (member_id) id from stamp_cards
+    where studio_id = ${studioId} and voided_at is null
+    order by member_id desc, purchased_at desc, id desc)`;
+}
+
 function getRosterFilters(sessions: readonly Session[]): RecordFilter[] {
   const ofSessions = matchAny(
     'session_id',
@@ -106,13 +113,7 @@ export async function loadSnapshot(
   ]);
   const cards = await loadRecords(trx, studioId, [
     ...getCardFilters(records, getRangeBounds(window, timeZone).start),
-    [
-      'stampCards',
-      sql`id in (
-      select distinct on (member_id) id from stamp_cards
-      where studio_id = ${studioId} and voided_at is null
-      order by member_id desc, purchased_at desc, id desc)`,
-    ],
+    ['stampCards', matchLatestCards(studioId)],
   ]);
   return { sessions, attendances: [], bookings: [], ...records, ...cards };
 }

@@ -7,6 +7,8 @@ export const errors = {
   currency_fixed: 'The currency can’t change once a payment has been recorded.',
   database_unavailable:
     'The server can’t reach its data right now. Nothing is lost; try again soon.',
+  empty_file: 'There are no rows in that file.',
+  file_too_large: 'That file is too large. The limit is 5 MB, or 50 MB once unpacked.',
   forbidden: 'Only the studio’s owner can do that.',
   has_attendance: 'People have been checked in to this session.',
   has_payments: 'There are payments recorded, so this can’t be deleted.',
@@ -30,9 +32,14 @@ export const errors = {
   too_large: 'That is too large to send.',
   too_many_codes: 'Too many codes have been sent to this address. Try again in an hour.',
   too_many_invitations: 'That is a lot of invitations for one day. Try again tomorrow.',
+  too_many_rows: 'That list is too long. The limit is 20,000 rows and 200 columns.',
   unauthorized: 'Sign in again to continue.',
+  unclosed_quote:
+    'A quotation mark (") in that list is opened and never closed, so its rows run together.',
   unreachable: 'Can’t reach the server. Check your connection.',
   unsent_writes: 'Some changes on this phone haven’t been sent yet. Try again once they have.',
+  unreadable_file:
+    'That file can’t be read. Save it as CSV or as an Excel workbook (.xlsx) without a password.',
   wrong_code: 'That code is wrong or has expired. Check it, or send a new one.',
   wrong_name: 'That isn’t the studio’s name. It may have been changed on another phone.',
 };

@@ -1,0 +1,126 @@
+import groupBy from 'lodash/groupBy';
+import type { ImportProblem, ImportRow } from '../api/imports';
+import { getFullName, type MemberName } from '../members';
+import type { Member } from '../records';
+import type { RecordReader } from '../store/recordReader';
+import { normalizeText } from '../text';
+
+/** Compared from the end, so that "+44 7700 900101" equals "07700 900101". */
+const PHONE_DIGIT_COUNT = 9;
+
+type Contact = MemberName & Pick<Member, 'email' | 'phone'>;
+
+/** One person in the file. Rows after the first hold further cards or debts. */
+export interface ImportedPerson {
+  rows: [ImportRow, ...ImportRow[]];
+  /** The existing member that this person is. */
+  member?: Member;
+}
+
+function getNameKey(contact: Contact): string {
+  return `name:${normalizeText(getFullName(contact))}`;
+}
+
+/** Each key includes the name, because relatives share an address or a phone. */
+function getContactKeys(contact: Contact): string[] {
+  const details = [
+    contact.email,
+    contact.phone?.replace(/\D/g, '').slice(-PHONE_DIGIT_COUNT) || contact.phone,
+  ];
+  return details.filter(Boolean).map((detail) => `${getNameKey(contact)}\n${detail}`);
+}
+
+function getIdentityKeys(row: ImportRow): string[] {
+  if (row.reference) return [`${getNameKey(row)}\nid:${row.reference}`];
+  return row.email || row.phone ? getContactKeys(row) : [getNameKey(row)];
+}
+
+function groupRows(rows: readonly ImportRow[], problems: ImportProblem[]): ImportedPerson[] {
+  const people: ImportedPerson[] = [];
+  const peopleByKey = new Map<string, ImportedPerson>();
+  const rowNumbersByContent = new Map<string, number>();
+  for (const row of rows) {
+    const { rowNumber, ...content } = row;
+    const value = getFullName(row);
+    const duplicatedRowNumber = rowNumbersByContent.get(JSON.stringify(content));
+    const keys = getIdentityKeys(row);
+    const earlier = keys.map((key) => peopleByKey.get(key)).find(Boolean);
+
+    if (duplicatedRowNumber) {
+      problems.push({
+        rowNumber,
+        code: 'duplicate_row',
+        value,
+        otherRowNumber: duplicatedRowNumber,
+      });
+    } else if (earlier && keys.includes(getNameKey(row))) {
+      problems.push({
+        rowNumber,
+        code: 'repeated_name',
+        value,
+        otherRowNumber: earlier.rows[0].rowNumber,
+      });
+    } else {
+      rowNumbersByContent.set(JSON.stringify(content), rowNumber);
+      const person: ImportedPerson = earlier ?? { rows: [row] };
+      if (earlier) earlier.rows.push(row);
+      else people.push(person);
+      for (const key of keys) peopleByKey.set(key, person);
+    }
+  }
+  return people;
+}
+
+/** Applies to a namesake who shares no contact detail: a detail that both have must differ. */
+function hasConflictingDetails(row: Contact, member: Contact): boolean {
+  return Boolean((row.email && member.email) || (row.phone && member.phone));
+}
+
+/** Groups rows into people and pairs each person with at most one existing member. */
+export function identifyPeople(
+  records: RecordReader,
+  rows: readonly ImportRow[],
+): { people: ImportedPerson[]; problems: ImportProblem[] } {
+  const problems: ImportProblem[] = [];
+  const people = new Set(groupRows(rows, problems));
+  const entriesByKey = groupBy(
+    records
+      .list('members')
+      .flatMap((member) =>
+        [getNameKey(member), ...getContactKeys(member)].map((key) => ({ key, member })),
+      ),
+    'key',
+  );
+  const listMembers = (key: string) => entriesByKey[key]?.map(({ member }) => member) ?? [];
+
+  // Strongest evidence first, so that a weak match cannot take another person's member.
+  const strategies: ((row: ImportRow) => Member[])[] = [
+    (row) => [records.get('members', row.reference) ?? []].flat(),
+    (row) =>
+      getContactKeys(row)
+        .map(listMembers)
+        .find((members) => members.length > 0) ?? [],
+    (row) => listMembers(getNameKey(row)).filter((member) => !hasConflictingDetails(row, member)),
+  ];
+  const pairedMembers = new Set<Member>();
+  for (const listCandidates of strategies) {
+    for (const person of [...people].filter(({ member }) => !member)) {
+      const [row] = person.rows;
+      const [member, secondMember] = listCandidates(row).filter(
+        (candidate) => !pairedMembers.has(candidate),
+      );
+      if (secondMember) {
+        problems.push({
+          rowNumber: row.rowNumber,
+          code: 'ambiguous_member',
+          value: getFullName(row),
+        });
+        people.delete(person);
+      } else if (member) {
+        person.member = member;
+        pairedMembers.add(member);
+      }
+    }
+  }
+  return { people: [...people], problems };
+}

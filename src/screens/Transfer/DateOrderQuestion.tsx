@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { DateOrder, ImportProblem } from '../../../domain/api/imports';
+import { formatLocalDate } from '../../../domain/time';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useTheme } from '../../theme/ThemeProvider';
+import { space } from '../../theme/tokens';
+
+const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst'];
+
+interface Props {
+  problem: ImportProblem;
+  onAnswer: (dateOrder: DateOrder) => void;
+}
+
+export function DateOrderQuestion({ problem: { rowNumber, value, readings }, onAnswer }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (!readings) return null;
+  return (
+    <Card edgeColor={colors.warning} style={styles.card}>
+      <Text role="heading" variant="subheading">
+        {t('transfer.import.dateQuestion.title', { value })}
+      </Text>
+      <Text variant="caption">{t('transfer.import.dateQuestion.message', { rowNumber })}</Text>
+      <Row>
+        {DATE_ORDERS.map((order) => (
+          <Button
+            key={order}
+            fill
+            variant="tonal"
+            label={formatLocalDate(readings[order], 'D MMMM')}
+            onPress={() => onAnswer(order)}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm },
+});

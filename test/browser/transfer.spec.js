@@ -1,0 +1,59 @@
+import { readFile } from 'node:fs/promises';
+import { buildMember } from '../../dev/writeBuilders';
+import { expect, expectAccessible, getButton, getField, openTab, test } from './fixtures';
+
+async function openSetting(page, name) {
+  await openTab(page, 'Studio');
+  await page.getByRole('button', { name }).click();
+}
+
+test('a file is imported after the date question is answered', async ({ openApp, owner }) => {
+  const page = await openApp(owner);
+  await openSetting(page, 'Import members');
+  await expectAccessible(page);
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose a file').click();
+  const buffer = Buffer.from(
+    'Client,Visits left,Expires,Owes\nIvo Brandt,7,03/04/2099,8.50\nAda Voss,lots,,',
+  );
+  await (await fileChooser).setFiles({ name: 'clients.csv', mimeType: 'text/csv', buffer });
+
+  await expect(getButton(page, 'Import 1 row')).toBeDisabled();
+  await getButton(page, '3 April').click();
+  await expect(page.getByText('7 stamps · through 3 Apr 2099')).toBeVisible();
+  await openTab(page, 'Problems 1');
+  await expect(page.getByText('“lots” isn’t a whole number of stamps')).toBeVisible();
+  await expectAccessible(page);
+  await getButton(page, 'Import 1 row').click();
+  await getButton(page, 'Import the rest').click();
+  await getButton(page, 'See members').click();
+
+  await expect(page.getByRole('button', { name: 'Ivo Brandt' })).toContainText('£8.50');
+});
+
+test('a column of pasted rows can be reassigned', async ({ openApp, owner }) => {
+  const page = await openApp(owner);
+  await openSetting(page, 'Import members');
+  await getField(page, 'Rows').fill('Name\tTokens\nIvo Brandt\t4');
+  await getButton(page, 'Preview').click();
+  await page.getByRole('button', { name: 'Not used: Tokens' }).click();
+  await getButton(page, 'Tokens: Don’t import').click();
+  await page.getByRole('radio', { name: 'Stamps left' }).click();
+  await getButton(page, 'Done').click();
+  await expect(page.getByText('4 stamps')).toBeVisible();
+  await getButton(page, 'Import 1 row').click();
+
+  await expect(page.getByText('1 member added')).toBeVisible();
+  expect((await owner.fetchSnapshot()).list('stampCards')).toMatchObject([{ remaining: 4 }]);
+});
+
+test('members are exported through the share sheet', async ({ openApp, owner }) => {
+  await owner.applyWrite(buildMember());
+  const page = await openApp(owner);
+  await openSetting(page, 'Export data');
+  await expectAccessible(page);
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Members' }).click();
+
+  expect(await readFile(await (await download).path(), 'utf8')).toContain('Aisha,Rahman');
+});
