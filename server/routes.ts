@@ -6,10 +6,10 @@ import type { ServerContext } from './context';
 import { registerExportRoutes } from './exports/routes';
 import { registerHealthRoute } from './http/health';
 import type { Server } from './http/server';
+import { registerImportRoutes } from './imports/routes';
 import { registerInsightsRoutes } from './insights/routes';
 import { registerMemberRoutes } from './members/routes';
 import { registerScheduleRoutes } from './schedule/routes';
-import { registerImportRoutes } from './imports/routes';
 import { registerStudioRoutes } from './studios/routes';
 import { registerSyncRoutes } from './sync/routes';
 import { registerTeamRoutes } from './team/routes';
@@ -21,13 +21,12 @@ const FEATURES: RegisterRoutes[] = [
   registerBookingPageRoutes,
   registerBookingRoutes,
   registerCardRoutes,
-  registerHealthRoute,
-  registerInsightsRoutes,
-  registerMemberRoutes,
-  registerScheduleRoutes,
   registerExportRoutes,
   registerHealthRoute,
   registerImportRoutes,
+  registerInsightsRoutes,
+  registerMemberRoutes,
+  registerScheduleRoutes,
   registerStudioRoutes,
   registerSyncRoutes,
   registerTeamRoutes,
