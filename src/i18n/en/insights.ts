@@ -105,7 +105,6 @@ export const insights = {
     previousFill: 'was {{value}}% full',
     emptyTitle: 'No classes in this period',
     emptyMessage: 'A session appears here once it has started. Go back to choose another period.',
-    pageFailed: 'Earlier sessions didn’t load.',
   },
   takings: {
     title: 'Takings',

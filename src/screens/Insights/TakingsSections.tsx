@@ -34,8 +34,8 @@ export function TakingsSections({ takings }: { takings: Takings }) {
         {takings.classes.map(({ sessionId, title, sessionStartsAt, ...subtotal }) => (
           <SubtotalRow
             key={sessionId}
-            title={(sessionId && title) ?? t('insights.takings.otherClass')}
-            detail={sessionId && sessionStartsAt && formatDateTime(sessionStartsAt)}
+            title={title ?? t('insights.takings.otherClass')}
+            detail={sessionStartsAt && formatDateTime(sessionStartsAt)}
             subtotal={subtotal}
             onPress={sessionId ? () => navigation.navigate('CheckIn', { sessionId }) : undefined}
           />
