@@ -11,7 +11,12 @@ import { requireRecord } from '../../domain/writes/refusal';
 import type { Database } from '../db/database';
 import { HttpError } from '../http/errors';
 import type { StudioChange } from '../sync/changeStudio';
-import { findKeptId, loadMemberRecords, redirectTombstones } from './memberRepository';
+import {
+  findKeptId,
+  loadMemberRecords,
+  reassignUnsentMail,
+  redirectTombstones,
+} from './memberRepository';
 
 async function loadWriteContext(
   trx: Database,
@@ -75,6 +80,7 @@ export async function executeMerge(
   const context = await loadWriteContext(trx, author, [keptId, mergedId], now);
   if (hasOverlongNotes(mergeMembers(context, request).member))
     throw new HttpError(409, 'notes_too_long', 'The combined notes exceed the maximum length.');
+  await reassignUnsentMail(trx, studio.id, mergedId, keptId);
   await save(context.draft.toChangeSet());
   await redirectTombstones(trx, studio.id, mergedId, keptId);
 }

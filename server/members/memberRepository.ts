@@ -57,3 +57,18 @@ export async function redirectTombstones(
     .where((where) => where.or({ id: mergedId, mergedInto: mergedId }))
     .execute();
 }
+
+/** Runs before `mergedId` is deleted, because its unsent mail would be deleted by cascade. */
+export async function reassignUnsentMail(
+  trx: Database,
+  studioId: string,
+  mergedId: string,
+  keptId: string,
+): Promise<void> {
+  await trx
+    .updateTable('mailOutbox')
+    .set({ memberId: keptId })
+    .where('studioId', '=', studioId)
+    .where('memberId', '=', mergedId)
+    .execute();
+}
