@@ -10,6 +10,7 @@ export const members = {
     search: 'Search name, e-mail or phone',
     add: 'Add member',
     import: 'Import members',
+    importShort: 'Import',
     filterLabel: 'Show',
     filter: { active: 'All', owing: 'Owing', lowOnStamps: 'Low on stamps', archived: 'Archived' },
     count_one: '{{count}} member',
@@ -73,7 +74,7 @@ export const members = {
     firstName: 'First name',
     lastName: 'Last name',
     nameHint: 'Only the first name is needed.',
-    contactHeading: 'Contact',
+    contactHeading: 'Contact and notes',
     email: 'E-mail',
     phone: 'Phone',
     classesHeading: 'Assigned classes',
@@ -138,8 +139,6 @@ export const members = {
     secondPayment: 'Second payment',
     partlyPaid: '{{settled}} of {{amount}} paid',
     noPayment: 'No payment',
-    offline: 'This is what is on this phone. The rest loads when you are back online.',
-    failed: 'Older history didn’t load.',
   },
   settle: {
     title: 'Settle dues',
@@ -162,8 +161,8 @@ export const members = {
       'Hi {{name}}, just a friendly reminder that {{amount}} is still to pay:\n\n{{lines}}\n\nCash or card is fine next time you’re in. Thank you!\n{{studio}}',
   },
   void: {
-    recordedBy: 'Recorded by',
-    covered: 'What it paid for',
+    recordedBy: 'Recorded by: {{name}}',
+    covered: 'What it went towards',
     action: { settlement: 'Void settlement', other: 'Void entry' },
     title: 'Void this {{amount}}?',
     message: {
@@ -183,8 +182,8 @@ export const members = {
     revenue: 'Deleting takes {{revenue}} of past revenue out of your reports.',
     revenueAndDues:
       'Deleting takes {{revenue}} of past revenue and {{dues}} of dues collected out of your reports.',
-    removes: 'This permanently removes {{items}}.',
-    details: 'their details and notes',
+    removesDetails: 'This permanently removes their details and notes.',
+    removesRecords: 'This permanently removes {{records}}, and their details and notes.',
     attendanceCount_one: '{{count}} check-in',
     attendanceCount_other: '{{count}} check-ins',
     paymentCount_one: '{{count}} payment',

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AddButton } from '../../components/AddButton';
+import { Button } from '../../components/Button';
 import { HelpButton } from '../../components/HelpButton';
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useIsOwner } from '../../store/hooks';
 import { NoMembersView } from './list/EmptyMemberList';
@@ -38,9 +38,10 @@ export function MembersScreen() {
       actions={
         <>
           {hasOwnerButtons && (
-            <IconButton
-              icon="upload"
-              label={t('members.list.import')}
+            <Button
+              variant="text"
+              label={t('members.list.importShort')}
+              aria-label={t('members.list.import')}
               onPress={() => navigation.navigate('ImportMembers')}
             />
           )}

@@ -34,11 +34,16 @@ export function RemovedRecords({
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const items = compact([
-    t('members.delete.details'),
     ...COUNT_FIELDS.map(
       (field) => preview[field] > 0 && t(`members.delete.${field}`, { count: preview[field] }),
     ),
     dueBalance > 0 && t('members.delete.owed', { amount: formatMoney(dueBalance) }),
   ]);
-  return <Text color="secondary">{t('members.delete.removes', { items: items.join(', ') })}</Text>;
+  return (
+    <Text color="secondary">
+      {items.length > 0
+        ? t('members.delete.removesRecords', { records: items.join(', ') })
+        : t('members.delete.removesDetails')}
+    </Text>
+  );
 }

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import isEmpty from 'lodash/isEmpty';
 import pick from 'lodash/pick';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -43,7 +42,7 @@ export function MemberForm({ member }: { member: Member | undefined }) {
 
   function updateMember(values: MemberFormValues) {
     const payload = pick(values, Object.keys(dirtyFields));
-    if (isEmpty(payload) || submitWrite({ type: 'members.update', docId: memberId, payload }))
+    if (!isDirty || submitWrite({ type: 'members.update', docId: memberId, payload }))
       leaveScreen();
   }
 
@@ -90,9 +89,6 @@ export function MemberForm({ member }: { member: Member | undefined }) {
       {!member && (
         <DuplicateNotice control={control} fields={['phone', 'email']} newMemberId={memberId} />
       )}
-
-      <SectionHeading title={t('members.editor.classesHeading')} />
-      <AssignedClassesField control={control} />
       <TextField
         control={control}
         name="notes"
@@ -100,6 +96,9 @@ export function MemberForm({ member }: { member: Member | undefined }) {
         hint={t('members.notes.hint')}
         multiline
       />
+
+      <SectionHeading title={t('members.editor.classesHeading')} />
+      <AssignedClassesField control={control} />
     </FormScreen>
   );
 }

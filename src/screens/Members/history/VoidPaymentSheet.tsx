@@ -47,18 +47,11 @@ export function VoidPaymentSheet({ payment, onClose }: { payment: Payment; onClo
         )
       }
     >
-      <View>
-        <ListRow
-          icon={payment.method}
-          title={formatMoney(payment.amount)}
-          subtitle={t(`common.method.${payment.method}`)}
-        />
-        <ListRow
-          icon="member"
-          title={getStaffName(payment.createdBy)}
-          subtitle={t('members.void.recordedBy')}
-        />
-      </View>
+      <ListRow
+        icon={payment.method}
+        title={`${t(`common.method.${payment.method}`)} ${formatMoney(payment.amount)}`}
+        subtitle={t('members.void.recordedBy', { name: getStaffName(payment.createdBy) })}
+      />
       {coveredDues.length > 0 && (
         <View>
           <SectionHeading title={t('members.void.covered')} />

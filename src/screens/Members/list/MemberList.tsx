@@ -49,6 +49,7 @@ export function MemberList({
   const now = useNow();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<MemberFilter>('active');
+  const hasQuery = query.trim() !== '';
   const directory = useMemo(() => buildDirectory(records, now), [records, now]);
   const members = useMemo(
     () => searchDirectory(directory, filter, query),
@@ -77,7 +78,8 @@ export function MemberList({
         <MemberFilters value={filter} onChange={setFilter} />
       </MemberSearchBar>
       <CardList
-        key={filter}
+        // Remounting returns the list to the top when the filter changes or a search starts.
+        key={`${filter}/${hasQuery}`}
         data={members}
         renderItem={renderMember}
         hasAddButton={hasAddButton}
@@ -89,7 +91,7 @@ export function MemberList({
         ListEmptyComponent={
           <NoResultsView
             filter={filter}
-            hasQuery={query.trim() !== ''}
+            hasQuery={hasQuery}
             onClearFilter={() => setFilter('active')}
           />
         }

@@ -20,7 +20,7 @@ export function PersonCard({ name, detail, detailColor, trailing, onPress }: Pro
     <Card testID="member-row" onPress={onPress} style={styles.card}>
       <Avatar name={name} />
       <Fill>
-        <Text variant="subheading" numberOfLines={2}>
+        <Text variant="subheading" numberOfLines={3}>
           {name}
         </Text>
         <Text variant="caption" color={detailColor} numberOfLines={2}>

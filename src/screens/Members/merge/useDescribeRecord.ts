@@ -9,7 +9,7 @@ export function useDescribeRecord(): (member: Member) => string {
   return ({ archived, email, phone, createdAt }) =>
     joinDetails(
       archived && t('members.archived'),
-      joinDetails(email, phone) ||
-        t('members.merge.addedOn', { date: formatDate(toDate(createdAt)) }),
+      email ?? phone,
+      t('members.merge.addedOn', { date: formatDate(toDate(createdAt)) }),
     );
 }
