@@ -15,8 +15,8 @@ export class BookingStudio {
     this.owner = owner;
   }
 
-  static async create(server, studioDetails) {
-    const studio = new BookingStudio(server, await server.createOwner(studioDetails));
+  static async create(server, owner) {
+    const studio = new BookingStudio(server, owner ?? (await server.createOwner()));
     await studio.updateSettings({ bookingEnabled: true, slug: studio.slug });
     return studio;
   }

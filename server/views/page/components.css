@@ -42,6 +42,12 @@
   align-self: center;
   margin: 0 0 0 12px;
 }
+[open] .places {
+  grid-row-end: 2;
+}
+[open] summary .caption {
+  grid-column-end: 3;
+}
 summary.session-row .aside {
   grid-row-end: 4;
 }
@@ -99,6 +105,9 @@ input {
   color: inherit;
   font: inherit;
 }
+input:focus-visible {
+  outline-offset: -2px;
+}
 input[aria-invalid] {
   border: 2px solid var(--due);
   outline-color: var(--due);
@@ -149,6 +158,7 @@ summary:active {
   font: 700 1.5rem/1.3 var(--display-font);
 }
 .message p {
+  text-wrap: balance;
   color: var(--secondary);
 }
 .message form {

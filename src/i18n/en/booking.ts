@@ -2,7 +2,7 @@ export const booking = {
   settings: {
     title: 'Online booking',
     switch: 'Take bookings online',
-    switchOn: 'Clients can book the sessions you publish.',
+    switchOn: 'Clients can book published sessions.',
     switchOff: 'Your page lists no sessions. Bookings already made still stand.',
     published_zero: 'No upcoming sessions are published',
     published_one: '{{count}} upcoming session is published',
@@ -81,11 +81,11 @@ export const booking = {
     },
   },
   add: {
-    member: 'Book a member in',
+    member: 'Book in a member',
     search: 'Find a member',
     nobodyLeft: 'There is nobody left to book in. Add people in the Members tab.',
-    regulars_one: 'Book {{count}} regular in',
-    regulars_other: 'Book {{count}} regulars in',
+    regulars_one: 'Book in {{count}} regular',
+    regulars_other: 'Book in {{count}} regulars',
     done_one: '{{name}} is booked in.',
     done_other: '{{count}} people are booked in.',
     overCapacityTitle: 'Go over capacity?',

@@ -2,10 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { countPlacesAfterBooking } from '../../../domain/booking/sessionBookings';
 import { getFullName } from '../../../domain/members';
 import type { Member, Session } from '../../../domain/records';
+import type { WriteRequest } from '../../../domain/writes/write';
 import { useDialog } from '../../components/DialogProvider';
 import { useSnackbar } from '../../components/SnackbarProvider';
+import { createId } from '../../device/createId';
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';
 import { useGetRecords } from '../CheckIn/useGetRecords';
+
+function createBookingWrite(sessionId: string, memberIds: string[]): WriteRequest {
+  const [memberId] = memberIds;
+  return memberId && memberIds.length === 1
+    ? { type: 'bookings.set', docId: createId(), payload: { sessionId, memberId } }
+    : { type: 'sessions.update', docId: sessionId, payload: { bookMemberIds: memberIds } };
+}
 
 /** Returns a function that books members in with one write, after a warning if they do not fit. */
 export function useBookMembers({ id, capacity }: Session): (members: Member[]) => Promise<void> {
@@ -26,9 +35,9 @@ export function useBookMembers({ id, capacity }: Session): (members: Member[]) =
   }
 
   return async (members) => {
-    const bookMemberIds = members.map((member) => member.id);
-    if (!(await confirmCapacity(bookMemberIds))) return;
-    if (!submitWrite({ type: 'sessions.update', docId: id, payload: { bookMemberIds } })) return;
+    const memberIds = members.map((member) => member.id);
+    if (!(await confirmCapacity(memberIds))) return;
+    if (!submitWrite(createBookingWrite(id, memberIds))) return;
     const [name] = members.map(getFullName);
     showSnackbar({ message: t('booking.add.done', { count: members.length, name }) });
   };
