@@ -30,6 +30,13 @@ function isPayingPerClass(records: RecordReader, memberId: string): boolean {
   return isMoneyMethod(maxBy(payments, 'createdAt')?.method);
 }
 
+/** A legacy card has no price, so its replacement needs a template. */
+function isRenewable(records: RecordReader, cards: readonly StampCard[]): boolean {
+  const latestCard = findLatestCard(cards);
+  if (!latestCard) return false;
+  return !latestCard.legacy || records.list('stampCardTemplates').length > 0;
+}
+
 export function getShortcut(
   records: RecordReader,
   session: Session,
@@ -39,7 +46,6 @@ export function getShortcut(
   if (payment) return null;
   if (session.price === 0) return 'free';
   if (countUsableStamps(cards, session.startsAt) > 0) return 'stamp';
-  const needsNewCard =
-    canSellCards && findLatestCard(cards) && !isPayingPerClass(records, member.id);
-  return needsNewCard ? 'sellCard' : (member.lastMethod ?? 'cash');
+  const isSaleOffered = canSellCards && isRenewable(records, cards) && !isPayingPerClass(records, member.id);
+  return isSaleOffered ? 'sellCard' : (member.lastMethod ?? 'cash');
 }

@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../domain/time';
 import {
-  buildAttendance,
+  buildAttendance, buildCardTemplate, buildLegacyCard,
   buildPaidCheckIn,
   buildSettlement,
   buildWrite,
@@ -97,6 +97,18 @@ test('a settled due offers no change of method', async ({ owner, openApp }) => {
 
   await expect(page.getByRole('dialog')).toContainText('£8.00 of this has been paid off');
   await expect(page.getByRole('dialog').getByRole('button')).toHaveText(['', 'Open profile']);
+});
+
+test('"Sell card" sells a new card and stamps this class', async ({ owner, openApp }) => {
+  const { memberIds } = await createClass(owner, [BEN]);
+  await owner.applyWrites([buildCardTemplate(), buildLegacyCard(memberIds[0], { remaining: 0 })]);
+  const page = await openSession(await openApp(owner));
+
+  await getButton(page, `Sell card: ${BEN}`).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cash' }).click();
+
+  await expect(getChip(page, BEN)).toHaveText('Stamp');
+  await expect(getToggle(page, BEN)).toContainText('9 stamps left');
 });
 
 test('on an earlier day, the shortcut dates the money at the class', async ({ owner, openApp }) => {

@@ -10,7 +10,7 @@ import {
 } from '../../domain/checkIn/roster';
 import { getShortcut, getStampBalance } from '../../domain/checkIn/shortcut';
 import { sortMembersByName } from '../../domain/members';
-import { buildLegacyCard, buildPaidCheckIn, buildSession } from '../../dev/writeBuilders';
+import { buildCardTemplate, buildLegacyCard, buildPaidCheckIn, buildSession } from '../../dev/writeBuilders';
 import { CheckInStudio, STARTS_AT } from '../support/checkInStudio';
 
 let studio;
@@ -143,6 +143,7 @@ describe('shortcut', () => {
     ['expired', 'sellCard', { expiresAt: STARTS_AT }],
     ['noCard', 'cash', null],
   ])('stamp balance "%s" gives the owner "%s"', (expectedState, expectedShortcut, cardFields) => {
+    studio.applyWrite(buildCardTemplate());
     const entry = createEntry(cardFields);
     expect(getStampBalance(entry.cards, STARTS_AT).state).toBe(expectedState);
     expect(findShortcut(entry)).toBe(expectedShortcut);
@@ -153,16 +154,22 @@ describe('shortcut', () => {
   });
 
   test('an assistant gets the last method instead of a card sale', () => {
+studio.applyWrite(buildCardTemplate());
     const entry = createEntry({ remaining: 0 });
     const member = { ...entry.member, lastMethod: 'card' };
     expect(findShortcut({ ...entry, member }, false)).toBe('card');
   });
 
   test('a member who has paid per class since the card ran out is not offered a sale', () => {
+studio.applyWrite(buildCardTemplate());
     const entry = createEntry({ remaining: 0 });
     const earlierSessionId = studio.applyWrite(buildSession('2027-01-05T18:00:00.000Z'));
     studio.applyWrite(buildPaidCheckIn(earlierSessionId, entry.member.id, 'cash'));
     expect(findShortcut(entry)).toBe('cash');
+  });
+
+  test('a used-up legacy card gives the last method if the studio has no card to sell', () => {
+    expect(findShortcut(createEntry({ remaining: 0 }))).toBe('cash');
   });
 
   test('a session priced 0 spends no stamp', () => {
