@@ -1,3 +1,4 @@
+import type { MergeRequest } from '../../domain/api/members';
 import { RecordStore } from '../../domain/store/recordStore';
 import type { Database } from '../db/database';
 import { loadRecords, matchAny } from '../db/loadRecords';
@@ -46,8 +47,7 @@ export async function findKeptId(
 export async function redirectTombstones(
   trx: Database,
   studioId: string,
-  mergedId: string,
-  keptId: string,
+  { keptId, mergedId }: MergeRequest,
 ): Promise<void> {
   await trx
     .updateTable('tombstones')
@@ -62,8 +62,7 @@ export async function redirectTombstones(
 export async function reassignUnsentMail(
   trx: Database,
   studioId: string,
-  mergedId: string,
-  keptId: string,
+  { keptId, mergedId }: MergeRequest,
 ): Promise<void> {
   await trx
     .updateTable('mailOutbox')
