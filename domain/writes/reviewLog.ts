@@ -21,8 +21,10 @@ export function toPaymentEntry({
 
 export function addReview(context: WriteContext, kind: ReviewKind, details: ReviewDetails): void {
   const { memberId, subject, payment, replacement } = details;
+  // With the payment in the id, resolving a predicted review cannot resolve one about other money.
+  const label = `review/${kind}/${subject.sessionId}/${memberId}/${payment?.id}`;
   context.draft.put('reviews', {
-    id: details.id ?? deriveId(context.writeId, `review/${kind}/${subject.sessionId}/${memberId}`),
+    id: details.id ?? deriveId(context.writeId, label),
     studioId: context.author.studioId,
     kind,
     status: 'open',

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
 import { getFirstAttemptId } from '../../domain/writes/refusedPayment';
 import { listKeysWithPrefix, parseStoredJson, type KeyValueStore } from '../device/storage';
-import { queueEntrySchema, type QueueEntry } from './queueEntry';
+import { queueEntrySchema, removeSuperseded, type QueueEntry } from './queueEntry';
 
 const QUEUE_FORMAT_VERSION = 1;
 
@@ -34,7 +34,8 @@ export class QueueStorage {
       if (stored) this.savedEntries.set(key, stored.entry);
     }
     const entries = sortBy([...this.savedEntries.values()], 'sequence');
-    return entries.filter(({ write }) => !this.confirmedIds.has(write.id));
+    // A kill can fall between saving a write and deleting the refused write that it supersedes.
+    return removeSuperseded(entries).filter(({ write }) => !this.confirmedIds.has(write.id));
   }
 
   /** Writes the entries that changed since the last save, then deletes those that left `queue`. */

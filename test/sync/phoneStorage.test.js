@@ -74,6 +74,15 @@ test('confirmed writes are not replayed when two pulls in a row are killed', asy
   expectWritesShownOnce();
 });
 
+test('a superseded refused write does not return after a kill', async () => {
+  api.refusalCode = 'session_closed';
+  await phone.sync();
+  phone.onStorageCall = (method) => method === 'multiRemove' && phone.kill();
+  await phone.submitWrite(writes.buildPaidCheckIn(sessionId, memberId, 'card'));
+  await phone.start();
+  expect(phone.queue).toMatchObject([{ write: { payload: { payment: { method: 'card' } } } }]);
+});
+
 describe.each([
   ['a truncated shard', '/members/', (json) => json.slice(0, 20)],
   ['a shard that lost its records', '/members/', () => '[]'],

@@ -115,6 +115,21 @@ describe('a write meets cash that its phone had not seen', () => {
     expect(selectOpenReviews(ownerPhone.state)).toEqual([]);
   });
 
+  test('Keep on a review that the phone predicted does not hide money that it never saw', async () => {
+    await syncInOrder(assistantPhone, ownerPhone);
+    await takePayment(ownerPhone, 'due');
+    const [{ id }] = selectOpenReviews(ownerPhone.state);
+    await ownerPhone.submitWrite(writes.buildWrite('reviews.update', id, { status: 'kept' }));
+    const [{ id: seenPaymentId }] = assistantPhone.view.list('payments');
+    const payment = { method: 'card', amount: 1200 };
+    await assistant.applyWrite(
+      writes.buildAttendance(sessionId, memberId, { payment, seenPaymentId }),
+    );
+    await syncInOrder(ownerPhone);
+
+    expect(selectOpenReviews(ownerPhone.state)).toMatchObject([{ payment }]);
+  });
+
   test('Restore brings the cash back with its date and taker', async () => {
     await replaceAndResolve('restored');
     expect(assistantPhone.view.list('payments')).toMatchObject([cashEntry]);
