@@ -1,11 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import * as indexedDb from 'idb-keyval';
+import { enableScreens } from 'react-native-screens';
 import type { FileSharing, Services } from '../../src/device/services';
 import type { KeyValueStore, TokenStore } from '../../src/device/storage';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserReminders } from './browserReminders';
 
 const CREDENTIALS_KEY = 'credentials';
+
+// Phones detach an inactive tab by default. In a browser its controls would stay focusable.
+enableScreens();
 
 // AsyncStorage uses localStorage in a browser, whose 5 MB do not hold a large studio.
 const keyValueStore: KeyValueStore = {
