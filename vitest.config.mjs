@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['test/{domain,server,sync}/**/*.test.js'],
+    include: ['test/{device,domain,server,sync}/**/*.test.js'],
     globalSetup: ['test/support/buildServerOnce.js'],
     setupFiles: ['test/support/configureProperties.js'],
     testTimeout: 60_000,

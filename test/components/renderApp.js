@@ -5,7 +5,7 @@ import { createMemoryKeyValueStore, createMemoryTokenStore } from '../support/me
 
 configure({ asyncUtilTimeout: 15_000 });
 
-export function createMockReminders() {
+function createMockReminders() {
   return {
     hasPermission: jest.fn(async () => true),
     requestPermission: jest.fn(async () => true),

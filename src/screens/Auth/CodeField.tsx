@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { SIGN_IN_CODE_LENGTH } from '../../../domain/api/account';
+import { parseCodeInput } from '../../../domain/signInCode';
 import { Fill, Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, space } from '../../theme/tokens';
-import { parseCodeInput } from './parseCodeInput';
 
 interface Props {
   code: string;

@@ -36,7 +36,7 @@ export function StudioScreen() {
   const isOwner = useIsOwner();
   return (
     <Screen title={t('common.tab.Studio')} actions={<StudioHelp />}>
-      <ScrollContent testID="studio-settings">
+      <ScrollContent>
         <StudioPanel />
         <AttentionRow />
         {isOwner && <ManagementSection />}

@@ -1,4 +1,4 @@
-import { SIGN_IN_CODE_LENGTH } from '../../../domain/api/account';
+import { SIGN_IN_CODE_LENGTH } from './api/account';
 
 function extractDigits(text: string): string {
   return text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
