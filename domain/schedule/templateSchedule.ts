@@ -140,3 +140,8 @@ export function findSeriesToContinue(
   });
   return maxBy(candidates, 'startsAt')?.seriesId ?? null;
 }
+
+/** Whether `start` falls on the template's weekday at its start time. */
+export function isTemplateSlot(template: ClassTemplate, start: WallTime): boolean {
+  return template.weekday === getWeekday(start.date) && template.startTime === start.time;
+}

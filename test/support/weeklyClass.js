@@ -19,12 +19,9 @@ export function scheduleDates(owner, templateId, dates, options = {}) {
   });
 }
 
-/** Fetches all sessions of 2027 in order of start. */
-export async function fetchSessions(owner) {
-  const { records } = await owner.get('/schedule/sessions', {
-    from: '2027-01-01',
-    to: '2027-12-31',
-  });
+/** Fetches the sessions of `range` in order of start. */
+export async function fetchSessions(owner, range = { from: '2027-01-01', to: '2027-12-31' }) {
+  const { records } = await owner.get('/schedule/sessions', range);
   return sortBy(records.sessions, 'startsAt');
 }
 

@@ -139,6 +139,12 @@ export const diary = {
     notified_one: '{{count}} booked client will be e-mailed.',
     notified_other: '{{count}} booked clients will be e-mailed.',
   },
+  moveTemplate: {
+    title: 'Move the template too?',
+    message: 'When you extend this class, new sessions will be on {{weekday}}s at {{time}}.',
+    confirm: 'Move template',
+    decline: 'Leave it',
+  },
   refusal: {
     attended: {
       title: 'People attended this session',

@@ -25,6 +25,7 @@ export function DiaryList({ selectedDate, view, now }: Props) {
   const { formatDay, toDate } = useFormat();
   const isOwner = useIsOwner();
   const { rows, load, isDateLoaded } = useDiaryRows(selectedDate, view);
+  const listId = `diary-${view}-${view === 'day' ? selectedDate : getWeekRange(selectedDate).from}`;
   const isToday = selectedDate === toDate(now);
 
   function renderRow({ item: row }: { item: DiaryRow }) {
@@ -44,8 +45,8 @@ export function DiaryList({ selectedDate, view, now }: Props) {
   return (
     <CardList
       // A new list starts at the top and renders only its first rows before the next paint.
-      key={view === 'day' ? selectedDate : `week/${getWeekRange(selectedDate).from}`}
-      testID="diary-list"
+      key={listId}
+      testID={listId}
       data={rows}
       renderItem={renderRow}
       initialNumToRender={INITIAL_ROW_COUNT}

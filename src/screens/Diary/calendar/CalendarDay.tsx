@@ -7,11 +7,11 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createRequiredContext } from '../../../hooks/createRequiredContext';
 import { useTheme } from '../../../theme/ThemeProvider';
-import { radius, space } from '../../../theme/tokens';
+import { MIN_TOUCH_SIZE, radius } from '../../../theme/tokens';
 import { SessionDots } from './SessionDots';
 
-export const DAY_HEIGHT = 46;
-const CIRCLE_SIZE = 36;
+export const DAY_HEIGHT = MIN_TOUCH_SIZE;
+const CIRCLE_SIZE = 34;
 
 export interface CalendarState {
   selectedDate: LocalDate;
@@ -86,7 +86,7 @@ export function CalendarDay({ date: dateData }: { date?: DateData }) {
 }
 
 const styles = StyleSheet.create({
-  day: { alignSelf: 'stretch', height: DAY_HEIGHT, alignItems: 'center', gap: space.xs },
+  day: { alignSelf: 'stretch', height: DAY_HEIGHT, alignItems: 'center', gap: 2 },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

@@ -12,7 +12,7 @@ import { useLoadedRecords } from '../../../sync/useLoadedRecords';
 import { CalendarDay, CalendarStateContext, DAY_HEIGHT, type CalendarState } from './CalendarDay';
 import { WeekdayNames } from './WeekdayNames';
 
-const WEEK_MARGIN = 2;
+const WEEK_MARGIN = 5;
 const THEME = { calendarBackground: 'transparent', weekVerticalMargin: WEEK_MARGIN };
 
 interface Props extends Omit<CalendarState, 'visibleRange'> {

@@ -18,6 +18,7 @@ import { useScheduleContext } from '../useScheduleContext';
 import { useBulkChange } from './useBulkChange';
 import { useChangeConfirmation, type ChangeAction } from './useChangeConfirmation';
 import { joinSentences, useChangeDescription } from './useChangeDescription';
+import { useTemplateMoveOffer } from './useTemplateMoveOffer';
 
 type SessionChange = { action: StatusAction } | { action: 'edit'; fields: Partial<SessionInput> };
 
@@ -83,6 +84,7 @@ export function useSessionChange(): ChangeSession {
   const isOnline = useIsOnline();
   const changeOne = useSingleChange();
   const changeMany = useBulkChange();
+  const offerTemplateMove = useTemplateMoveOffer();
 
   return async (session, change) => {
     if (session.seriesId === null) return changeOne(session, change);
@@ -98,8 +100,9 @@ export function useSessionChange(): ChangeSession {
       cancelLabel: t('diary.change.goBack'),
     });
     if (scope === null) return false;
-    return scope === 'one'
-      ? changeOne(session, change)
-      : changeMany({ ...change, target: { sessionId: session.id } });
+    if (scope === 'one') return changeOne(session, change);
+    const isChanged = await changeMany({ ...change, target: { sessionId: session.id } });
+    if (isChanged && change.action === 'edit') await offerTemplateMove(session, change.fields);
+    return isChanged;
   };
 }

@@ -1,0 +1,99 @@
+import * as writes from '../../dev/writeBuilders';
+import {
+  answerDialog,
+  chooseMenuItem,
+  createClass,
+  editListedSession,
+  fetchUpcoming,
+  getDate,
+  getDay,
+  getSessionCards,
+  getStart,
+  goToDate,
+} from './diaryPage';
+import { expect, expectAccessible, getButton, getField, pickDateTime, test } from './fixtures';
+
+test('acceptance: a session added from a template for tomorrow shows 0/12', async ({
+  openApp,
+  owner,
+}) => {
+  const page = await openApp(owner);
+  await expect(page.getByText('No sessions yet – create a template')).toBeVisible();
+  await getButton(page, 'Create a template').click();
+  await getField(page, 'Title').fill('Vinyasa 60');
+  await getField(page, 'Capacity').fill('12');
+  await getButton(page, 'Save').click();
+
+  await getButton(page, 'Add session').click();
+  await page.getByRole('button', { name: 'Template:' }).click();
+  await page.getByRole('radio', { name: 'Vinyasa 60' }).click();
+  await pickDateTime(page, 'Date', getDate(1));
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('heading', { name: 'Tomorrow' })).toBeVisible();
+  await expect(getSessionCards(page)).toHaveText(/Vinyasa 60.*0\/12/);
+  await expectAccessible(page);
+});
+
+test('a week outside the cache says so offline and loads on reconnect', async ({
+  openApp,
+  owner,
+}) => {
+  await owner.applyWrite(writes.buildSession(getStart(400)));
+  const page = await openApp(owner);
+  await getButton(page, 'Add session').waitFor();
+  await page.context().setOffline(true);
+
+  await goToDate(page, getDate(400));
+  await expect(page.getByText('Not on this phone yet')).toBeVisible();
+  await expect(page.getByText('No sessions')).toBeHidden();
+  await expect(getDay(page, getDate(400))).toBeInViewport();
+
+  await page.context().setOffline(false);
+  await expect(getSessionCards(page)).toContainText('0/12');
+});
+
+test("an assistant's Diary offers check-in and no planning", async ({ openApp, owner, server }) => {
+  await owner.applyWrite(writes.buildSession(server.getNow()));
+  const page = await openApp(await server.createAssistant(owner));
+  await expect(getButton(page, 'Check in')).toBeVisible();
+  await expect(getButton(page, 'Add session')).toBeHidden();
+  await expect(getButton(page, 'More actions')).toBeHidden();
+});
+
+test('two weeks off cancel their sessions and offer to extend the cards', async ({
+  openApp,
+  owner,
+}) => {
+  await createClass(owner, [1, 8, 15]);
+  const memberId = await owner.applyWrite(writes.buildMember());
+  await owner.applyWrite(writes.buildCardSale(memberId, { expiresAt: getStart(60, '00:00') }));
+  const page = await openApp(owner);
+
+  await chooseMenuItem(page, 'Time off');
+  await pickDateTime(page, 'First day off', getDate(8));
+  await pickDateTime(page, 'Last day off', getDate(21));
+  await getButton(page, 'Cancel 2 sessions').waitFor();
+  await expectAccessible(page);
+  await getButton(page, 'Cancel 2 sessions').click();
+  await answerDialog(page, 'Cancel 2 sessions');
+  await answerDialog(page, 'Extend all cards');
+
+  await expect(page.getByRole('textbox').first()).toHaveValue('14');
+  expect(await fetchUpcoming(owner, 'status')).toEqual(['scheduled', 'cancelled', 'cancelled']);
+});
+
+test('a cancelled session stays in the Diary and can be restored', async ({ openApp, owner }) => {
+  await owner.applyWrite(writes.buildSession(getStart(1)));
+  const page = await openApp(owner);
+  await getButton(page, 'Next day').click();
+
+  await editListedSession(page);
+  await page.getByRole('button', { name: 'Cancel session' }).click();
+  await answerDialog(page, 'Cancel session');
+  await expect(getSessionCards(page)).toContainText('Cancelled');
+
+  await editListedSession(page);
+  await getButton(page, 'Restore session').click();
+  await expect(getSessionCards(page)).toContainText('0/12');
+});
