@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LocalDate } from '../../../domain/records';
 import { addDays, formatLocalDate } from '../../../domain/time';
 import { AddButton } from '../../components/AddButton';
 import { Button } from '../../components/Button';
@@ -32,6 +33,14 @@ export function DiaryScreen() {
   const [isMonthOpen, setIsMonthOpen] = useState(false);
   useLiveSync(SYNC_INTERVAL_MS);
 
+  const openDay = useCallback(
+    (date: LocalDate) => {
+      selectDate(date);
+      setView('day');
+    },
+    [selectDate],
+  );
+
   return (
     <Screen
       title={t('common.tab.Diary')}
@@ -50,7 +59,14 @@ export function DiaryScreen() {
           {isOwner && <DiaryMenu selectedDate={selectedDate} />}
         </>
       }
-      headerContent={<WeekStrip selectedDate={selectedDate} today={today} onSelect={selectDate} />}
+      headerContent={
+        <WeekStrip
+          selectedDate={selectedDate}
+          today={today}
+          onSelect={openDay}
+          onSwipe={selectDate}
+        />
+      }
     >
       <DiaryToolbar
         view={view}

@@ -11,29 +11,29 @@ import { WeekdayNames } from './WeekdayNames';
 const MAX_JUMP_DAYS = 26 * 7;
 const THEME = { calendarBackground: 'transparent' };
 
-type Props = Omit<CalendarState, 'visibleRange'>;
+interface PagerProps {
+  weekStart: LocalDate;
+  today: LocalDate;
+  /** WeekCalendar keeps the handler of its first render, so this may change only with `today`. */
+  onSwipe: (date: LocalDate) => void;
+}
 
-const WeekPager = memo(function WeekPager({
-  weekStart,
-  today,
-  onSelect,
-}: Omit<Props, 'selectedDate'> & { weekStart: LocalDate }) {
+const WeekPager = memo(function WeekPager({ weekStart, today, onSwipe }: PagerProps) {
   const { width } = useWindowDimensions();
   const [firstWeekStart, setFirstWeekStart] = useState(weekStart);
   if (Math.abs(countDaysBetween(firstWeekStart, weekStart)) > MAX_JUMP_DAYS) {
     setFirstWeekStart(weekStart);
   }
 
-  function selectWeekOf(date: LocalDate) {
-    const week = getWeekRange(date);
-    if (week.from !== weekStart) onSelect(isInRange(today, week) ? today : week.from);
+  function handleDateChange(date: LocalDate, updateSource: string) {
+    if (updateSource === 'weekScroll') onSwipe(isInRange(today, getWeekRange(date)) ? today : date);
   }
 
   return (
     <CalendarProvider
-      key={`${firstWeekStart}/${width}`}
+      key={`${firstWeekStart}/${today}/${width}`}
       date={weekStart}
-      onDateChanged={selectWeekOf}
+      onDateChanged={handleDateChange}
       style={styles.provider}
     >
       <WeekCalendar
@@ -50,8 +50,10 @@ const WeekPager = memo(function WeekPager({
   );
 });
 
+type Props = Omit<CalendarState, 'visibleRange'> & Pick<PagerProps, 'onSwipe'>;
+
 /** The selected date's week. Swiping it moves to the next or previous week. */
-export function WeekStrip({ selectedDate, today, onSelect }: Props) {
+export function WeekStrip({ selectedDate, today, onSelect, onSwipe }: Props) {
   const state = useMemo(
     () => ({ selectedDate, today, onSelect, visibleRange: getWeekRange(selectedDate) }),
     [selectedDate, today, onSelect],
@@ -59,7 +61,7 @@ export function WeekStrip({ selectedDate, today, onSelect }: Props) {
   return (
     <CalendarStateContext value={state}>
       <WeekdayNames style={styles.names} />
-      <WeekPager weekStart={state.visibleRange.from} today={today} onSelect={onSelect} />
+      <WeekPager weekStart={state.visibleRange.from} today={today} onSwipe={onSwipe} />
     </CalendarStateContext>
   );
 }
