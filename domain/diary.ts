@@ -2,24 +2,22 @@ import minBy from 'lodash/minBy';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
-import type { Instant, Session, SessionStatus } from './records';
+import type { Instant, Session } from './records';
+import { MAX_DURATION_MIN } from './schemas/classes';
 import {
   countPlacesTaken,
   getSessionEnd,
-  getSessionStatus,
   listAttendedMemberIds,
   listConfirmedBookings,
 } from './sessions';
 import type { RecordReader } from './store/recordReader';
 import { addMilliseconds, DAY_MS, MINUTE_MS, toInstant, type Interval } from './time';
-import { MAX_DURATION_MIN } from './schemas/classes';
 
 /** How long before its start a session can replace the one in progress on the Diary's top card. */
 const ARRIVAL_WINDOW_MS = 15 * MINUTE_MS;
 const NEXT_SESSION_SEARCH_DAYS = 7;
 
-export interface SessionSummary {
-  status: SessionStatus;
+export interface RosterCounts {
   placesTaken: number;
   bookedCount: number;
   attendedCount: number;
@@ -72,15 +70,10 @@ export function findCurrentOrNextSession(records: RecordReader, now: Instant): S
   return session;
 }
 
-export function summarizeSession(
-  records: RecordReader,
-  session: Session,
-  now: Instant,
-): SessionSummary {
+export function countRoster(records: RecordReader, sessionId: string): RosterCounts {
   return {
-    status: getSessionStatus(records, session, now),
-    placesTaken: countPlacesTaken(records, session.id),
-    bookedCount: listConfirmedBookings(records, session.id).length,
-    attendedCount: listAttendedMemberIds(records, session.id).length,
+    placesTaken: countPlacesTaken(records, sessionId),
+    bookedCount: listConfirmedBookings(records, sessionId).length,
+    attendedCount: listAttendedMemberIds(records, sessionId).length,
   };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { RosterCounts } from '../diary';
 import type { LocalDate, Payment, Session } from '../records';
 import { classTemplateFieldsSchema, MAX_WEEK_COUNT, sessionInputSchema } from '../schemas/classes';
 import { idListSchema, idSchema, localDateSchema, localTimeSchema } from '../schemas/fields';
@@ -12,6 +13,10 @@ export const scheduleRangeSchema = z
     path: ['to'],
     error: 'lastDay',
   });
+
+export interface RosterCountsResponse {
+  countsBySessionId: Record<string, RosterCounts>;
+}
 
 export const scheduleRequestSchema = z.object({
   dates: z.array(localDateSchema).min(1).max(MAX_WEEK_COUNT),

@@ -16,7 +16,7 @@ import { changeStudio } from '../sync/changeStudio';
 import { getStudioTimeZone } from '../sync/snapshotRepository';
 import { applyBulkChange, previewBulkChange } from './changeSessions';
 import { findOverlaps } from './findOverlaps';
-import { loadSessionsInRange, type StudioRead } from './scheduleRepository';
+import { loadRosterCounts, loadSessionsInRange, type StudioRead } from './scheduleRepository';
 import { previewSchedule, scheduleTemplate } from './scheduleTemplate';
 
 const templateParamsSchema = z.object({ id: idSchema });
@@ -50,6 +50,18 @@ export function registerScheduleRoutes(server: Server, context: ServerContext): 
       );
       return { records: { sessions } };
     },
+  );
+
+  server.get(
+    '/schedule/counts',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Count the places taken, bookings and attendees of each session in a date range.',
+        querystring: scheduleRangeSchema,
+      },
+    },
+    (request) => readStudio(request, (read) => loadRosterCounts(read, request.query)),
   );
 
   server.post(

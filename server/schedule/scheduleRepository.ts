@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
-import type { BulkChange } from '../../domain/api/schedule';
+import type { BulkChange, RosterCountsResponse } from '../../domain/api/schedule';
+import type { RosterCounts } from '../../domain/diary';
 import type { ClassTemplate, Instant, Session } from '../../domain/records';
 import { MAX_DURATION_MIN } from '../../domain/schemas/classes';
 import { RecordStore } from '../../domain/store/recordStore';
@@ -26,6 +27,29 @@ async function loadSessions({ trx, studio }: StudioRead, condition: Condition): 
 
 export function loadSessionsInRange(read: StudioRead, range: DateRange): Promise<Session[]> {
   return loadSessions(read, matchDateRange('starts_at', range, read.studio.timeZone));
+}
+
+/** The SQL form of `countRoster`, so that a week's rosters need not be loaded to be counted. */
+export async function loadRosterCounts(
+  { trx, studio }: StudioRead,
+  range: DateRange,
+): Promise<RosterCountsResponse> {
+  const { rows } = await sql<RosterCounts & { id: string }>`
+    select sessions.id, counts.* from sessions, lateral (
+      select count(distinct member_id)::int as places_taken,
+        count(*) filter (where is_booking)::int as booked_count,
+        count(*) filter (where not is_booking)::int as attended_count
+      from (
+        select member_id, false as is_booking from attendances
+        where studio_id = sessions.studio_id and session_id = sessions.id and attended
+        union all
+        select member_id, true from bookings
+        where studio_id = sessions.studio_id and session_id = sessions.id and status = 'confirmed'
+      ) roster
+    ) counts
+    where studio_id = ${studio.id} and ${matchDateRange('starts_at', range, studio.timeZone)}
+  `.execute(trx);
+  return { countsBySessionId: Object.fromEntries(rows.map(({ id, ...counts }) => [id, counts])) };
 }
 
 /** Loads the sessions that start near enough to run during one of `intervals`. */

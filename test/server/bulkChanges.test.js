@@ -91,8 +91,11 @@ describe('this and following', () => {
     await owner.applyWrite(writes.buildMember({ assignedTemplateIds: [templateId] }));
     await updateSession(1, { status: 'cancelled' });
     await changeFollowing(0, { action: 'edit', fields: { published: true, bookRegulars: true } });
-    const { records } = await owner.get('/sync/diary', { from: '2027-03-01', to: '2027-03-31' });
-    expect(records.bookings).toHaveLength(3);
+    const { countsBySessionId } = await owner.get('/schedule/counts', {
+      from: '2027-03-01',
+      to: '2027-03-31',
+    });
+    expect(sessionIds.map((id) => countsBySessionId[id].bookedCount)).toEqual([1, 0, 1, 1]);
   });
 
   test('is refused for a deleted session', async () => {

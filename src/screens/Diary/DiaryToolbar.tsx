@@ -38,5 +38,5 @@ export function DiaryToolbar({ view, onChangeView, onMove }: Props) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: space.xs, paddingTop: space.md },
+  toolbar: { paddingHorizontal: space.xs, paddingTop: space.md, paddingBottom: space.xs },
 });

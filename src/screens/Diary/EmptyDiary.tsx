@@ -2,16 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
-import { useIsOwner, useRecords } from '../../store/hooks';
+import { useIsOwner } from '../../store/hooks';
 import type { DiaryView } from './useDiaryRows';
 
-export function EmptyDiary({ view }: { view: DiaryView }) {
+export function EmptyDiary({ view, isNewStudio }: { view: DiaryView; isNewStudio: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwner = useIsOwner();
-  const isNewStudio = useRecords(
-    (records) => records.list('classTemplates').length + records.list('sessions').length === 0,
-  );
   const title = t(`diary.empty.${view}`);
 
   if (!isOwner)

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { findCurrentOrNextSession, summarizeSession } from '../../../domain/diary';
+import { findCurrentOrNextSession } from '../../../domain/diary';
 import type { Instant } from '../../../domain/records';
+import { countPlacesTaken, getSessionStatus } from '../../../domain/sessions';
 import { Button } from '../../components/Button';
 import { GlowPanel } from '../../components/GlowPanel';
 import { Fill, Row } from '../../components/Row';
@@ -18,7 +19,13 @@ export function NextSessionPanel({ now }: { now: Instant }) {
   const { formatDateTime } = useFormat();
   const navigation = useNavigation();
   const session = useRecords((records) => findCurrentOrNextSession(records, now));
-  const summary = useRecords((records) => session && summarizeSession(records, session, now));
+  const summary = useRecords(
+    (records) =>
+      session && {
+        status: getSessionStatus(records, session, now),
+        placesTaken: countPlacesTaken(records, session.id),
+      },
+  );
   if (!session || !summary) return null;
 
   const timing =

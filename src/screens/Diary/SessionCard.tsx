@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import compact from 'lodash/compact';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { summarizeSession } from '../../../domain/diary';
+import { countRoster, type RosterCounts } from '../../../domain/diary';
 import type { Instant, Session } from '../../../domain/records';
+import { getSessionStatus } from '../../../domain/sessions';
 import { Card } from '../../components/Card';
 import { Fill, Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -16,24 +18,28 @@ import { SessionStatusPill } from './SessionStatusPill';
 interface Props {
   session: Session;
   now: Instant;
-  /** False while the phone may hold only part of the roster, whose counts would be wrong. */
-  hasRoster: boolean;
+  /** Whether the session is in the cached window, where the phone holds its whole roster. */
+  isCached: boolean;
+  /** The counts of a session outside that window, once they have loaded. */
+  serverCounts?: RosterCounts;
 }
 
-export const SessionCard = memo(function SessionCard({ session, now, hasRoster }: Props) {
+export const SessionCard = memo(function SessionCard({
+  session,
+  now,
+  isCached,
+  serverCounts,
+}: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatTime } = useFormat();
   const navigation = useNavigation();
-  const { status, placesTaken, bookedCount, attendedCount } = useRecords((records) =>
-    summarizeSession(records, session, now),
+  const status = useRecords((records) => getSessionStatus(records, session, now));
+  const counts = useRecords((records) =>
+    isCached ? countRoster(records, session.id) : serverCounts,
   );
   const isCancelled = status === 'cancelled';
-  const hasCounts = hasRoster && !isCancelled;
-  const counts = [
-    attendedCount > 0 && t('diary.attended', { count: attendedCount }),
-    bookedCount > 0 && t('diary.booked', { count: bookedCount }),
-  ].filter(Boolean);
+  const hasCounts = counts !== undefined && !isCancelled;
 
   return (
     <Card
@@ -53,7 +59,9 @@ export const SessionCard = memo(function SessionCard({ session, now, hasRoster }
           </Text>
         </Fill>
         <SessionStatusPill status={status} />
-        {hasCounts && <Text variant="subheading">{`${placesTaken}/${session.capacity}`}</Text>}
+        {hasCounts && (
+          <Text variant="subheading">{`${counts.placesTaken}/${session.capacity}`}</Text>
+        )}
       </Row>
       <Row align="flex-start" gap="md">
         <Fill>
@@ -66,9 +74,12 @@ export const SessionCard = memo(function SessionCard({ session, now, hasRoster }
             )}
           </Text>
         </Fill>
-        {hasCounts && counts.length > 0 && (
+        {hasCounts && (
           <Text variant="caption" color="muted" align="right">
-            {counts.join('\n')}
+            {compact([
+              counts.attendedCount > 0 && t('diary.attended', { count: counts.attendedCount }),
+              counts.bookedCount > 0 && t('diary.booked', { count: counts.bookedCount }),
+            ]).join('\n')}
           </Text>
         )}
       </Row>

@@ -42,5 +42,5 @@ export function TemplatesScreen() {
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: space.lg, paddingTop: space.md },
+  tabs: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
 });

@@ -8,7 +8,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Fill, Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
-import { useLoadedRecords } from '../../../sync/useLoadedRecords';
+import { useLoadedSessions } from '../useLoadedSessions';
 import { CalendarDay, CalendarStateContext, DAY_HEIGHT, type CalendarState } from './CalendarDay';
 import { WeekdayNames } from './WeekdayNames';
 
@@ -22,7 +22,7 @@ interface Props extends Omit<CalendarState, 'visibleRange'> {
 export function MonthSheet({ onClose, ...state }: Props) {
   const { t } = useTranslation();
   const [month, setMonth] = useState(getMonthRange(state.selectedDate));
-  const { status } = useLoadedRecords(`/schedule/sessions?from=${month.from}&to=${month.to}`);
+  const { status } = useLoadedSessions(month).load;
   const isIncomplete = status === 'offline' || status === 'failed';
   const moveMonth = (monthCount: number) =>
     setMonth(({ from }) => getMonthRange(addMonths(from, monthCount)));
