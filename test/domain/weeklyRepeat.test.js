@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
 import { planBulkChange } from '../../domain/schedule/bulkChange';
 import { buildSessionCreations } from '../../domain/schedule/sessionWrites';
