@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import chunk from 'lodash/chunk';
+import type { Booking } from '../../domain/records';
 import { hashSecret } from '../auth/secrets';
 import type { Database } from '../db/database';
 import type { BookingKey } from './bookingRepository';
@@ -26,4 +28,19 @@ export function findBookingKey(db: Database, token: string): Promise<BookingKey 
     .select(['studioId', 'bookingId'])
     .where('tokenHash', '=', hashSecret(token))
     .executeTakeFirst();
+}
+
+/** Points the cancel links of each cancelled duplicate in `bookings` at the booking that stays. */
+export async function transferCancelTokens(
+  trx: Database,
+  studioId: string,
+  bookings: readonly Booking[],
+): Promise<void> {
+  await sql`
+    update cancel_tokens token set booking_id = kept.id
+    from bookings duplicate
+    join bookings kept using (studio_id, session_id, member_id)
+    where duplicate.studio_id = ${studioId} and duplicate.id = any(${bookings.map(({ id }) => id)})
+      and duplicate.status = 'cancelled' and kept.status = 'confirmed'
+      and token.studio_id = duplicate.studio_id and token.booking_id = duplicate.id`.execute(trx);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildAttendance, buildMember, buildSession, buildWrite } from '../../dev/writeBuilders';
 import { decideBooking } from '../../domain/booking/onlineBooking';
