@@ -37,7 +37,7 @@ export const settings = {
     },
     lostPhone: {
       title: 'Lost a phone?',
-      text: 'Sign out on all devices. It can then no longer fetch or change anything.',
+      text: 'Sign out on all devices. It can then fetch and change nothing, though it keeps what it already holds.',
     },
   },
   details: {
