@@ -67,8 +67,8 @@ async function addOnlineBooking(studio, { title, lastName }) {
  */
 export async function createPopulatedStudio(server, label) {
   const names = { name: `${label} Studio`, title: `${label} Class`, lastName: `${label}son` };
-  const studio = await BookingStudio.create(server, { name: names.name });
-  const { owner, slug } = studio;
+  const owner = await server.createOwner({ name: names.name });
+  const studio = await BookingStudio.create(server, owner);
   const now = server.getNow();
   const classRecords = await addClassRecords(owner, now, names);
   const cardRecords = await addCardRecords(owner, classRecords.memberId);
@@ -81,7 +81,7 @@ export async function createPopulatedStudio(server, label) {
     ...(await addTeam(server, owner)),
     ...(await addOnlineBooking(studio, names)),
     owner,
-    slug,
+    slug: studio.slug,
     now,
     today,
     tomorrow: addDays(today, 1),
