@@ -46,6 +46,7 @@ export function getShortcut(
   if (payment) return null;
   if (session.price === 0) return 'free';
   if (countUsableStamps(cards, session.startsAt) > 0) return 'stamp';
-  const isSaleOffered = canSellCards && isRenewable(records, cards) && !isPayingPerClass(records, member.id);
+  const isSaleOffered =
+    canSellCards && isRenewable(records, cards) && !isPayingPerClass(records, member.id);
   return isSaleOffered ? 'sellCard' : (member.lastMethod ?? 'cash');
 }

@@ -1,6 +1,8 @@
 import { DAY_MS } from '../../domain/time';
 import {
-  buildAttendance, buildCardTemplate, buildLegacyCard,
+  buildAttendance,
+  buildCardTemplate,
+  buildLegacyCard,
   buildPaidCheckIn,
   buildSettlement,
   buildWrite,

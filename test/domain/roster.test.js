@@ -10,7 +10,12 @@ import {
 } from '../../domain/checkIn/roster';
 import { getShortcut, getStampBalance } from '../../domain/checkIn/shortcut';
 import { sortMembersByName } from '../../domain/members';
-import { buildCardTemplate, buildLegacyCard, buildPaidCheckIn, buildSession } from '../../dev/writeBuilders';
+import {
+  buildCardTemplate,
+  buildLegacyCard,
+  buildPaidCheckIn,
+  buildSession,
+} from '../../dev/writeBuilders';
 import { CheckInStudio, STARTS_AT } from '../support/checkInStudio';
 
 let studio;
@@ -154,14 +159,14 @@ describe('shortcut', () => {
   });
 
   test('an assistant gets the last method instead of a card sale', () => {
-studio.applyWrite(buildCardTemplate());
+    studio.applyWrite(buildCardTemplate());
     const entry = createEntry({ remaining: 0 });
     const member = { ...entry.member, lastMethod: 'card' };
     expect(findShortcut({ ...entry, member }, false)).toBe('card');
   });
 
   test('a member who has paid per class since the card ran out is not offered a sale', () => {
-studio.applyWrite(buildCardTemplate());
+    studio.applyWrite(buildCardTemplate());
     const entry = createEntry({ remaining: 0 });
     const earlierSessionId = studio.applyWrite(buildSession('2027-01-05T18:00:00.000Z'));
     studio.applyWrite(buildPaidCheckIn(earlierSessionId, entry.member.id, 'cash'));

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type PropsWithChildren } from 'react';
+import { startTransition, useCallback, useMemo, useState, type PropsWithChildren } from 'react';
 import { canEditRoster, getRosterIds, listMembersByName } from '../../../domain/checkIn/roster';
 import { buildUndoWrite, type RosterAction } from '../../../domain/checkIn/undo';
 import type { RecordReader } from '../../../domain/store/recordReader';
@@ -47,7 +47,8 @@ export function CheckInProvider({
   );
 
   const handleAction = useCallback((action: RosterAction) => {
-    setLastAction({ ...action, isUndone: false });
+    // The transition lets the row paint before the undo bar renders.
+    startTransition(() => setLastAction({ ...action, isUndone: false }));
     if (!action.after.attended) setRetainedIds((ids) => [...ids, action.after.member.id]);
   }, []);
 

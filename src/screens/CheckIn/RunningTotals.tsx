@@ -1,7 +1,7 @@
-import { useCallback } from 'react';
+import { memo, useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getSessionTotals } from '../../../domain/checkIn/summary';
+import { getSessionTotals, type SessionTotals } from '../../../domain/checkIn/summary';
 import type { RecordReader } from '../../../domain/store/recordReader';
 import { Fill } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -9,13 +9,16 @@ import { joinDetails, useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../store/hooks';
 import { useCheckIn } from './checkInContext';
 
-export function RunningTotals() {
+const TotalsText = memo(function TotalsText({
+  totals,
+  capacity,
+}: {
+  totals: SessionTotals;
+  capacity: number;
+}) {
   const { t } = useTranslation();
   const { formatShortMoney } = useFormat();
-  const { id, capacity } = useCheckIn().session;
-  const { attendedCount, taken, outstanding } = useRecords(
-    useCallback((records: RecordReader) => getSessionTotals(records, id), [id]),
-  );
+  const { attendedCount, taken, outstanding } = totals;
   return (
     <Fill style={styles.totals}>
       <Text variant="subheading">
@@ -29,6 +32,15 @@ export function RunningTotals() {
       </Text>
     </Fill>
   );
+});
+
+export function RunningTotals() {
+  const { id, capacity } = useCheckIn().session;
+  const totals = useRecords(
+    useCallback((records: RecordReader) => getSessionTotals(records, id), [id]),
+  );
+  // Deferred, so that the tapped row paints first.
+  return <TotalsText totals={useDeferredValue(totals)} capacity={capacity} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { getRosterEntry } from '../../../domain/checkIn/roster';
@@ -21,11 +21,13 @@ export function UndoBar() {
   const { session, canEdit, isOwner } = useCheckIn();
   const { lastAction, undoAction } = useUndo();
   // A card sale, a settlement or another phone can supersede the action.
-  const canUndo = useRecords(
+  const isActionCurrent = useRecords(
     (records) =>
-      lastAction?.isUndone === false &&
+      lastAction !== null &&
       hasSameState(lastAction.after, getRosterEntry(records, session, lastAction.after.member.id)),
   );
+  // `lastAction` changes in a transition. Deferring this too avoids a frame of the hint between two.
+  const canUndo = useDeferredValue(isActionCurrent);
   const message =
     lastAction && (canUndo || lastAction.isUndone)
       ? describeAction(lastAction, isOwner, t, format)
@@ -48,7 +50,7 @@ export function UndoBar() {
       >
         {message ?? t('checkIn.action.hint')}
       </Text>
-      {lastAction && canUndo && (
+      {lastAction?.isUndone === false && canUndo && (
         <Button
           variant="text"
           icon="undo"
