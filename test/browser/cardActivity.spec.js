@@ -12,7 +12,7 @@ import {
   openProfile,
   openRoster,
 } from './cardPages';
-import { expect, expectAccessible, getButton, getField, test } from './fixtures';
+import { expect, expectAccessible, getButton, getField, openTab, test } from './fixtures';
 
 let memberId;
 test.beforeEach(async ({ owner }) => {

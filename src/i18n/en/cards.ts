@@ -154,6 +154,7 @@ export const cards = {
     remaining: 'Stamps left',
     preview: 'Preview',
     save: 'Add card',
+    added: '{{card}} added',
   },
   extendAll: {
     title: 'Extend all cards',

@@ -11,6 +11,7 @@ import { TextField } from '../../components/form/TextField';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { Fill, Row } from '../../components/Row';
 import { SectionHeading } from '../../components/SectionHeading';
+import { useSnackbar } from '../../components/SnackbarProvider';
 import { Text } from '../../components/Text';
 import { createId } from '../../device/createId';
 import { useStudio } from '../../hooks/useStudio';
@@ -31,6 +32,7 @@ export function LegacyCardEditorScreen({ route }: ScreenProps<'LegacyCardEditor'
   const { memberId } = route.params;
   const { t } = useTranslation();
   const { timeZone } = useStudio();
+  const showSnackbar = useSnackbar();
   const submitWrite = useSubmitWrite();
   const memberName = useMemberName(memberId);
   const { control, formState, handleSubmit } = useForm({
@@ -48,7 +50,9 @@ export function LegacyCardEditorScreen({ route }: ScreenProps<'LegacyCardEditor'
 
   const saveCard = handleSubmit((values) => {
     const payload = { memberId, ...toCardFields(values, timeZone) };
-    if (submitWrite({ type: 'stampCards.set', docId: createId(), payload })) leaveScreen();
+    if (!submitWrite({ type: 'stampCards.set', docId: createId(), payload })) return;
+    showSnackbar({ message: t('cards.existing.added', { card: values.name }) });
+    leaveScreen();
   });
 
   return (

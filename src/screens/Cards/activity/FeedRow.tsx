@@ -28,6 +28,9 @@ export const FeedRow = memo(function FeedRow({ event, pagedCard, previousAt }: P
   const { icon, title, subtitle } = useEventAppearance()(event);
   const card = useRecords((records) => records.get('stampCards', event.stampCardId)) ?? pagedCard;
   const memberName = useMemberName(card?.memberId ?? null);
+  // A page that was already loaded can outlive a deleted member.
+  if (!memberName) return null;
+
   const date = toDate(event.at);
   const isFirstOfDay = previousAt === undefined || toDate(previousAt) !== date;
   return (

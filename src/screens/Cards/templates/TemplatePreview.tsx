@@ -20,15 +20,20 @@ export function TemplatePreview({ control }: { control: Control<CardTerms> }) {
   const now = useNow();
   const values = useWatch({ control });
   const stamps = FIELD_SCHEMAS.stamps.safeParse(values.stamps).data ?? DEFAULT_STAMP_COUNT;
-  const price = FIELD_SCHEMAS.price.safeParse(values.price).data ?? 0;
+  const price = FIELD_SCHEMAS.price.safeParse(values.price).data;
   const validDays = FIELD_SCHEMAS.validDays.safeParse(values.validDays).data ?? null;
-  const pricePerClass = formatMoney(getPricePerClass({ price, stamps }));
+  const priceText =
+    price === undefined
+      ? undefined
+      : joinDetails(
+          formatMoney(price),
+          t('cards.templates.perClass', {
+            price: formatMoney(getPricePerClass({ price, stamps })),
+          }),
+        );
   return (
     <CardFace
-      subtitle={joinDetails(
-        formatMoney(price),
-        t('cards.templates.perClass', { price: pricePerClass }),
-      )}
+      subtitle={priceText}
       card={{
         name: FIELD_SCHEMAS.name.safeParse(values.name).data ?? t('cards.title'),
         total: stamps,
