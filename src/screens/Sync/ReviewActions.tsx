@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Review } from '../../../domain/records';
+import { isInRange } from '../../../domain/time';
 import { Button } from '../../components/Button';
 import { useDialog } from '../../components/DialogProvider';
 import { useSnackbar } from '../../components/SnackbarProvider';
@@ -44,7 +45,7 @@ export function ReviewActions({ review, canRestore }: { review: Review; canResto
 
   function restorePayment() {
     const date = review.sessionStartsAt && toDate(review.sessionStartsAt);
-    const isCached = date && cachedDates && date >= cachedDates.from && date <= cachedDates.to;
+    const isCached = date && cachedDates && isInRange(date, cachedDates);
     if (isCached) submitStatus('restored');
     else runOnline(() => runAction(loadSessionAndRestore));
   }
