@@ -4,7 +4,7 @@ import type { ClassHistoryPage, HeldSession } from '../../domain/api/insights';
 import { idSchema, instantSchema } from '../../domain/schemas/fields';
 import type { DateRange } from '../../domain/time';
 import { ALL_ROWS } from '../db/loadRecords';
-import { ATTENDED_MEMBER_IDS, matchHeldSessions, type ReportScope } from './sessionSql';
+import { ATTENDED_MEMBER_IDS, matchHeldSessions, type ReportScope } from './reportScope';
 
 const PAGE_SIZE = 50;
 const CURSOR_SEPARATOR = '_';

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { LapsedMember } from '../../domain/api/insights';
 import { LAPSE_RULE } from '../../domain/insights/lapsedMembers';
 import { addDays, addMonths, getRangeBounds, toLocalDate } from '../../domain/time';
-import { ATTENDED_MEMBER_IDS, type ReportScope } from './sessionSql';
+import { ATTENDED_MEMBER_IDS, type ReportScope } from './reportScope';
 
 /** Lists lapsed members, most recently seen first, unless archived or booked into a future class. */
 export async function listLapsedMembers({

@@ -34,7 +34,7 @@ import {
   type PaymentTotals,
   type StartTotals,
 } from './reportRepository';
-import type { ReportScope } from './sessionSql';
+import type { ReportScope } from './reportScope';
 
 interface PeriodTotals extends AttendanceTotals {
   range: DateRange;

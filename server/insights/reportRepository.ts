@@ -4,7 +4,7 @@ import type { PaymentAmount } from '../../domain/insights/moneyTotals';
 import type { Instant } from '../../domain/records';
 import type { DateRange } from '../../domain/time';
 import { matchDateRange } from '../sync/snapshotRepository';
-import { ATTENDED_MEMBER_IDS, matchHeldSessions, type ReportScope } from './sessionSql';
+import { ATTENDED_MEMBER_IDS, matchHeldSessions, type ReportScope } from './reportScope';
 
 export interface ClassTotals extends Omit<ClassFigures, 'averageFill' | 'previousAverageFill'> {
   capacity: number;

@@ -12,11 +12,11 @@ import type { ServerContext } from '../context';
 import { readConsistently } from '../db/database';
 import { loadRecords } from '../db/loadRecords';
 import type { Server } from '../http/server';
-import { getStudioTimeZone, matchDateRange } from '../sync/snapshotRepository';
+import { matchDateRange } from '../sync/snapshotRepository';
 import { historyCursorSchema, loadHistoryPage } from './classHistoryRepository';
 import { listLapsedMembers } from './lapsedMemberRepository';
 import { buildReport } from './report';
-import type { ReportScope } from './sessionSql';
+import { createReportScope, type ReportScope } from './reportScope';
 
 const periodSchema = createPeriodSchema({
   reversed: 'must not be earlier than from',
@@ -32,7 +32,7 @@ export function registerInsightsRoutes(server: Server, { db, getNow }: ServerCon
   ): Promise<T> {
     const { studioId } = getAuthor(request);
     return readConsistently(db, async (trx) =>
-      read({ trx, studioId, timeZone: await getStudioTimeZone(trx, studioId), now: getNow() }),
+      read(await createReportScope(trx, studioId, getNow())),
     );
   }
 

@@ -3,7 +3,7 @@ import type { Instant } from '../../domain/records';
 import type { DateRange } from '../../domain/time';
 import type { Database } from '../db/database';
 import type { Condition } from '../db/loadRecords';
-import { matchDateRange } from '../sync/snapshotRepository';
+import { getStudioTimeZone, matchDateRange } from '../sync/snapshotRepository';
 
 /** One studio, read from one database snapshot. */
 export interface ReportScope {
@@ -11,6 +11,17 @@ export interface ReportScope {
   studioId: string;
   timeZone: string;
   now: Instant;
+}
+
+/** `trx` must be an open transaction. */
+export async function createReportScope(
+  trx: Database,
+  studioId: string,
+  now: Instant,
+): Promise<ReportScope> {
+  // The planner overestimates the per-session subqueries and would spend time compiling them.
+  await sql`set local jit = off`.execute(trx);
+  return { trx, studioId, now, timeZone: await getStudioTimeZone(trx, studioId) };
 }
 
 /** A subquery for the members who attended the enclosing query's row of `sessions`. */
