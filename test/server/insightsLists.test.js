@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import range from 'lodash/range';
 import { beforeEach, describe, expect, test } from 'vitest';
 import * as writes from '../../dev/writeBuilders';
@@ -105,7 +106,7 @@ describe('lapsed members', () => {
     const memberId = await addMemberWithVisits([28, 35, 42]);
     const sessionId = await owner.applyWrite(writes.buildSession(addMilliseconds(NOW, DAY_MS)));
     await owner.applyWrite(
-      writes.buildWrite('bookings.set', crypto.randomUUID(), { sessionId, memberId }),
+      writes.buildWrite('bookings.set', randomUUID(), { sessionId, memberId }),
     );
 
     expect(await listLapsedMembers()).toEqual([]);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import orderBy from 'lodash/orderBy';
 import times from 'lodash/times';
 import { expect, test } from 'vitest';

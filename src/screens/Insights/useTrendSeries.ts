@@ -16,16 +16,17 @@ function getLabelPattern({ trendUnit, current }: InsightsReport): string {
 export function useTrendSeries(report: InsightsReport, metric: TrendMetric): TrendSeries {
   const { formatCount, formatShortMoney } = useInsightsFormat();
   return useMemo(() => {
+    const { current, previous, trendUnit } = report;
     const isMoney = metric === 'revenue';
     const pattern = getLabelPattern(report);
     return {
-      current: report.current.trend.map((point) => point[metric]),
-      previous: report.previous.trend.map((point) => point[metric]),
+      current: current.trend.map((point) => point[metric]),
+      previous: previous.trend.map((point) => point[metric]),
       isLastPartial: {
-        current: isLastBucketPartial(report.current.trend, report.trendUnit),
-        previous: isLastBucketPartial(report.previous.trend, report.trendUnit),
+        current: isLastBucketPartial(current.trend, trendUnit),
+        previous: isLastBucketPartial(previous.trend, trendUnit),
       },
-      labels: report.current.trend.map(({ from }) => formatLocalDate(from, pattern)),
+      labels: current.trend.map(({ from }) => formatLocalDate(from, pattern)),
       minStep: isMoney ? 100 : 1,
       formatValue: isMoney ? formatShortMoney : formatCount,
     };
