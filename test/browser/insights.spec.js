@@ -4,6 +4,7 @@ import * as writes from '../../dev/writeBuilders';
 import { addMilliseconds, DAY_MS } from '../../domain/time';
 import { buildTakingsExample } from '../support/takingsExample';
 import { expect, expectAccessible, getButton, openTab, pickDateTime, test } from './fixtures';
+import { listStudioStorageKeys } from './settingsPage';
 
 const MARCH_SESSION_START = '2026-03-10T18:00:00.000Z';
 
@@ -133,7 +134,9 @@ test('the last figures survive a restart without a connection', async ({
 }) => {
   await owner.applyWrites(buildPaidSession(server.getNow()));
   const page = await openInsights(openApp, owner);
-  await expect(page.getByRole('slider')).toBeVisible();
+  await expect
+    .poll(() => listStudioStorageKeys(page))
+    .toContainEqual(expect.stringMatching(/insights$/));
 
   await blockApi(page, server);
   await page.reload();
