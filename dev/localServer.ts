@@ -15,7 +15,7 @@ export interface LocalServerOptions {
   port?: number;
   getNow?: Clock;
   log?: LogOptions;
-  configure?: (server: Server) => void;
+  configure?: (server: Server) => unknown;
 }
 
 export interface LocalServer {
@@ -43,7 +43,7 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
     log: options.log ?? { level: 'error' },
     async configure(instance) {
       await instance.register(cors, { methods: ['GET', 'POST', 'DELETE'], maxAge: 600 });
-      options.configure?.(instance);
+      await options.configure?.(instance);
     },
   });
   await server.listen({ host, port });
