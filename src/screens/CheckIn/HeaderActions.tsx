@@ -54,6 +54,6 @@ export function HeaderActions({ session, status, onShowSummary }: Props) {
 
 const styles = StyleSheet.create({
   // The first check-in adds the "Live" pill, which must not rewrap the title and move the rows.
-  status: { minWidth: 56 },
+  status: { minWidth: 56, alignItems: 'flex-end' },
   lastAction: { marginRight: space.md },
 });
