@@ -11,7 +11,7 @@ import { sortEventsByLatest } from '../../domain/cards/activity';
 import type { Instant, RecordLists, StampCard } from '../../domain/records';
 import { sortCardsByLatestPurchase } from '../../domain/stampCards';
 import type { Database } from '../db/database';
-import { ALL_ROWS, loadRecords, matchAny } from '../db/loadRecords';
+import { ALL_ROWS, loadRecords, matchAny, type Condition } from '../db/loadRecords';
 
 /** `rows` holds one row more than a page if another page follows. */
 function splitPage<Row extends { id: string }>(rows: Row[]): [page: Row[], next: string | null] {
@@ -80,14 +80,30 @@ export async function listActivity(
   return { events, cards: stampCards, next };
 }
 
+function matchExpiringAfter(studioId: string, instant: Instant): Condition {
+  return sql`studio_id = ${studioId} and remaining > 0 and expires_at > ${instant}`;
+}
+
+export async function countCardsExpiringAfter(
+  db: Database,
+  studioId: string,
+  instant: Instant,
+): Promise<number> {
+  const { rows } = await sql<{ count: number }>`
+    select count(*) from stamp_cards where ${matchExpiringAfter(studioId, instant)}`.execute(db);
+  return rows[0]?.count ?? 0;
+}
+
 /** Lists the cards with stamps left that expire after `instant`, earliest expiry first. */
 export async function listCardsExpiringAfter(
   db: Database,
   studioId: string,
   instant: Instant,
+  limit: number | null = null,
 ): Promise<StampCard[]> {
-  const { stampCards } = await loadRecords(db, studioId, [
-    ['stampCards', sql`remaining > 0 and expires_at > ${instant}`],
-  ]);
+  const withinLimit = sql`id in (
+    select id from stamp_cards where ${matchExpiringAfter(studioId, instant)}
+    order by expires_at, id limit ${limit})`;
+  const { stampCards } = await loadRecords(db, studioId, [['stampCards', withinLimit]]);
   return sortBy(stampCards, ['expiresAt', 'id']);
 }

@@ -5,7 +5,7 @@ import {
   type ExtensionRequest,
   type ExtensionResponse,
 } from '../../domain/api/cards';
-import type { Instant, LocalDate, StampCard } from '../../domain/records';
+import type { Instant, LocalDate } from '../../domain/records';
 import { extendExpiry } from '../../domain/stampCards';
 import { getStartOfDay } from '../../domain/time';
 import type { Author } from '../../domain/writes/context';
@@ -16,17 +16,17 @@ import { changeStudio } from '../sync/changeStudio';
 import { executeWrites } from '../sync/push';
 import { getStudioTimeZone } from '../sync/snapshotRepository';
 import { loadWriteLog, saveWriteResults } from '../sync/writeLogRepository';
-import { listCardsExpiringAfter } from './cardRepository';
+import { countCardsExpiringAfter, listCardsExpiringAfter } from './cardRepository';
 
-async function listCardsToExtend(
-  db: Database,
-  studioId: string,
+/** Cards that expire after the returned instant are extended. */
+function getExpiryCutoff(
   expiredSince: LocalDate | null | undefined,
   now: Instant,
-): Promise<StampCard[]> {
-  if (!expiredSince) return listCardsExpiringAfter(db, studioId, now);
-  const start = getStartOfDay(expiredSince, await getStudioTimeZone(db, studioId));
-  return listCardsExpiringAfter(db, studioId, start < now ? start : now);
+  timeZone: string,
+): Instant {
+  if (!expiredSince) return now;
+  const start = getStartOfDay(expiredSince, timeZone);
+  return start < now ? start : now;
 }
 
 export async function previewExtension(
@@ -34,8 +34,11 @@ export async function previewExtension(
   studioId: string,
   { expiredSince }: ExtensionQuery,
 ): Promise<ExtensionPreview> {
-  const cards = await listCardsToExtend(db, studioId, expiredSince, getNow());
-  return { cardCount: cards.length, cards: cards.slice(0, CARD_PAGE_SIZE) };
+  const cutoff = getExpiryCutoff(expiredSince, getNow(), await getStudioTimeZone(db, studioId));
+  return {
+    cardCount: await countCardsExpiringAfter(db, studioId, cutoff),
+    cards: await listCardsExpiringAfter(db, studioId, cutoff, CARD_PAGE_SIZE),
+  };
 }
 
 /** Extends every card in use. The write log records `id`, so a repeated request applies once. */
@@ -49,7 +52,8 @@ export function extendCards(
     const { previousResults } = await loadWriteLog(trx, studio.id, [id], []);
     if (previousResults.has(id)) return { isRepeat: true };
 
-    const cards = await listCardsToExtend(trx, studio.id, expiredSince, now);
+    const cutoff = getExpiryCutoff(expiredSince, now, studio.timeZone);
+    const cards = await listCardsExpiringAfter(trx, studio.id, cutoff);
     const requests = cards.map((card): WriteRequest => ({
       type: 'stampCards.update',
       docId: card.id,

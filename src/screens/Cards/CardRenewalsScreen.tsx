@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EXPIRY_WARNING_DAYS, listCardsToRenew } from '../../../domain/cards/status';
 import { LOW_STAMP_COUNT } from '../../../domain/stampCards';
@@ -11,7 +12,7 @@ import { CardSummary } from './face/CardSummary';
 export function CardRenewalsScreen() {
   const { t } = useTranslation();
   const now = useNow();
-  const cards = useRecords((records) => listCardsToRenew(records, now));
+  const cards = useRecords(useCallback((records) => listCardsToRenew(records, now), [now]));
   return (
     <Screen title={t('cards.renewals.title')}>
       <CardList

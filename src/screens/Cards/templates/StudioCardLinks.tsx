@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { listCardsToRenew } from '../../../../domain/cards/status';
@@ -14,7 +15,9 @@ import { space } from '../../../theme/tokens';
 export function StudioCardLinks({ now }: { now: Instant }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const renewalCount = useRecords((records) => listCardsToRenew(records, now).length);
+  const renewalCount = useRecords(
+    useCallback((records) => listCardsToRenew(records, now).length, [now]),
+  );
   return (
     <View style={styles.section}>
       <SectionHeading title={t('cards.templates.overviewHeading')} />

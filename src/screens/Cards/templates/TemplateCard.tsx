@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getTemplateUsage } from '../../../../domain/cards/status';
@@ -20,7 +21,9 @@ export function TemplateCard({ template, now }: { template: StampCardTemplate; n
   const navigation = useNavigation();
   const { formatShortMoney } = useFormat();
   const { describeTerms } = useCardText();
-  const usage = useRecords((records) => getTemplateUsage(records, templateId, now));
+  const usage = useRecords(
+    useCallback((records) => getTemplateUsage(records, templateId, now), [templateId, now]),
+  );
   return (
     <Card testID="card-template" style={styles.card}>
       <Touchable
