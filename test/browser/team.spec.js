@@ -108,6 +108,19 @@ test('the owner sends an invitation again and withdraws it', async ({ openApp, o
   expect((await server.signIn(email)).account.membership).toBeNull();
 });
 
+test('the owner names an assistant', async ({ openApp, owner, server }) => {
+  const { account } = await server.createAssistant(owner);
+  const page = await openApp(owner);
+  await openStudioRow(page, 'Team');
+
+  await getRow(page, account.email).click();
+  await getRow(page, 'Change name').click();
+  await getField(page, 'Name (optional)').fill('Sam Reed');
+  await getButton(page, 'Save').click();
+
+  await expect(getRow(page, 'Sam Reed')).toContainText(account.email);
+});
+
 test('an assistant leaves and starts their own studio', async ({ openApp, owner, server }) => {
   const page = await openApp(await server.createAssistant(owner));
   await openStudioRow(page, 'Leave this studio');

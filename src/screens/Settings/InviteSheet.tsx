@@ -10,6 +10,7 @@ import { useSnackbar } from '../../components/SnackbarProvider';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch } from '../../store/hooks';
 import { EMAIL_INPUT_OPTIONS } from '../Auth/emailInputOptions';
+import { StaffNameField } from './StaffNameField';
 import { inviteAssistant } from './teamCommands';
 
 export function InviteSheet({ onClose }: { onClose: () => void }) {
@@ -50,13 +51,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
         hint={t('settings.team.inviteHint')}
         autoFocus
       />
-      <TextField
-        control={control}
-        name="name"
-        label={t('settings.team.name')}
-        hint={t('settings.team.nameHint')}
-        autoCapitalize="words"
-      />
+      <StaffNameField control={control} name="name" />
     </Sheet>
   );
 }

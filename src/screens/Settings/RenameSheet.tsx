@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { staffRenameSchema } from '../../../domain/api/team';
 import type { StaffMember } from '../../../domain/records';
 import { Button } from '../../components/Button';
-import { TextField } from '../../components/form/TextField';
 import { useDiscardConfirmation } from '../../components/form/useDiscardGuard';
 import { Sheet } from '../../components/Sheet';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch } from '../../store/hooks';
+import { StaffNameField } from './StaffNameField';
 import { renameStaff } from './teamCommands';
 
 export function RenameSheet({ staff, onClose }: { staff: StaffMember; onClose: () => void }) {
@@ -35,14 +35,7 @@ export function RenameSheet({ staff, onClose }: { staff: StaffMember; onClose: (
         <Button label={t('common.save')} loading={isRunning} onPress={() => runAction(saveName)} />
       }
     >
-      <TextField
-        control={control}
-        name="name"
-        label={t('settings.team.name')}
-        hint={t('settings.team.nameHint')}
-        autoCapitalize="words"
-        autoFocus
-      />
+      <StaffNameField control={control} name="name" autoFocus />
     </Sheet>
   );
 }

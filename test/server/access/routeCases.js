@@ -77,6 +77,7 @@ export function getStaffRouteCases(studio) {
     'POST /sync/writes': { body: { sentAt: studio.now, writes: [] }, expectedText: '"results":[]' },
     'GET /sync/diary': { query: dateRange, expectedText: studio.dueId },
     'GET /sync/sessions/:id': { params: { id: sessionId }, expectedText: studio.dueId },
+    'GET /schedule/counts': { query: dateRange, expectedText: sessionId },
     'GET /schedule/sessions': { query: dateRange, expectedText: sessionId },
     'GET /members/:id/payments': {
       params: { id: memberId },
