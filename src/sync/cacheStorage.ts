@@ -11,6 +11,7 @@ import {
 } from './cacheShards';
 
 const CACHE_FORMAT_VERSION = 1;
+const SHARD_KEY_SUFFIX = /\/\d+$/;
 
 const positionSchema = z.object({
   cursor: z.string(),
@@ -142,7 +143,9 @@ export class CacheStorage {
       ],
     );
     const keys = await listKeysWithPrefix(this.store, this.keyPrefix);
-    const unusedKeys = keys.filter((key) => !usedKeys.has(key));
+    // Other keys with the prefix, such as saved reports, are removed only with the whole cache.
+    const removableKeys = this.manifest ? keys.filter((key) => SHARD_KEY_SUFFIX.test(key)) : keys;
+    const unusedKeys = removableKeys.filter((key) => !usedKeys.has(key));
     if (unusedKeys.length > 0) await this.store.multiRemove(unusedKeys);
   }
 
