@@ -7,7 +7,6 @@ import {
   searchMembers,
 } from '../../../domain/members';
 import type { Member } from '../../../domain/records';
-import { CardList } from '../../components/CardList';
 import { EmptyView } from '../../components/EmptyView';
 import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
@@ -16,6 +15,7 @@ import { useRecords } from '../../store/hooks';
 import type { ScreenProps } from '../routes';
 import { MemberSearchBar } from './list/MemberSearchBar';
 import { PersonCard } from './list/PersonCard';
+import { SearchResultList } from './list/SearchResultList';
 import { MergeSheet } from './merge/MergeSheet';
 import { useDescribeRecord } from './merge/useDescribeRecord';
 import { MissingMemberScreen } from './MissingMemberScreen';
@@ -33,8 +33,9 @@ function MergeCandidates({ member }: { member: Member }) {
       <MemberSearchBar query={query} onChange={setQuery}>
         <Text variant="caption">{t('members.merge.prompt')}</Text>
       </MemberSearchBar>
-      <CardList
-        data={searchMembers(candidates, query)}
+      <SearchResultList
+        query={query}
+        members={searchMembers(candidates, query)}
         renderItem={({ item }) => (
           <PersonCard
             name={getFullName(item)}

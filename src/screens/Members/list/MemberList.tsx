@@ -10,7 +10,6 @@ import {
 import type { Member } from '../../../../domain/records';
 import { countUsableStamps, isLowOnStamps } from '../../../../domain/stampCards';
 import type { RecordReader } from '../../../../domain/store/recordReader';
-import { CardList } from '../../../components/CardList';
 import { Pill } from '../../../components/Pill';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { useFormat } from '../../../hooks/useFormat';
@@ -19,6 +18,7 @@ import { NoResultsView } from './EmptyMemberList';
 import { MemberFilters } from './MemberFilters';
 import { MemberRow } from './MemberRow';
 import { MemberSearchBar } from './MemberSearchBar';
+import { SearchResultList } from './SearchResultList';
 
 function ListSummary({ members, hasTotal }: { members: readonly Member[]; hasTotal: boolean }) {
   const { t } = useTranslation();
@@ -49,7 +49,6 @@ export function MemberList({
   const now = useNow();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<MemberFilter>('active');
-  const hasQuery = query.trim() !== '';
   const directory = useMemo(() => buildDirectory(records, now), [records, now]);
   const members = useMemo(
     () => searchDirectory(directory, filter, query),
@@ -77,10 +76,10 @@ export function MemberList({
       <MemberSearchBar query={query} onChange={setQuery}>
         <MemberFilters value={filter} onChange={setFilter} />
       </MemberSearchBar>
-      <CardList
-        // Remounting returns the list to the top when the filter changes or a search starts.
-        key={`${filter}/${hasQuery}`}
-        data={members}
+      <SearchResultList
+        key={filter}
+        members={members}
+        query={query}
         renderItem={renderMember}
         hasAddButton={hasAddButton}
         ListHeaderComponent={
@@ -91,7 +90,7 @@ export function MemberList({
         ListEmptyComponent={
           <NoResultsView
             filter={filter}
-            hasQuery={hasQuery}
+            hasQuery={query.trim() !== ''}
             onClearFilter={() => setFilter('active')}
           />
         }

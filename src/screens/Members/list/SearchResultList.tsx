@@ -1,0 +1,30 @@
+import { useDeferredValue, type ComponentProps } from 'react';
+import type { Member } from '../../../../domain/records';
+import { CardList } from '../../../components/CardList';
+
+/** More rows than fit above an open keyboard. */
+const IMMEDIATE_ROW_COUNT = 10;
+
+interface Props extends Omit<ComponentProps<typeof CardList<Member>>, 'data'> {
+  members: readonly Member[];
+  query: string;
+}
+
+/** Keying by index updates the mounted rows in place, which is cheaper than replacing them. */
+function getRowKey(_member: Member, index: number): string {
+  return String(index);
+}
+
+/** A change of `query` renders only the first rows, however many members match. The rest follow. */
+export function SearchResultList({ members, query, ...listProps }: Props) {
+  const isQueryChanging = useDeferredValue(query) !== query;
+  return (
+    <CardList
+      // Remounting returns the list to the top when a search starts or ends.
+      key={query === '' ? 'all' : 'matches'}
+      data={isQueryChanging ? members.slice(0, IMMEDIATE_ROW_COUNT) : members}
+      keyExtractor={getRowKey}
+      {...listProps}
+    />
+  );
+}
