@@ -1,9 +1,10 @@
-import { useDeferredValue, type ComponentProps } from 'react';
+import { useEffect, useState, type ComponentProps } from 'react';
 import type { Member } from '../../../../domain/records';
 import { CardList } from '../../../components/CardList';
 
 /** More rows than fit above an open keyboard. */
 const IMMEDIATE_ROW_COUNT = 10;
+const TYPING_DEBOUNCE_MS = 400;
 
 interface Props extends Omit<ComponentProps<typeof CardList<Member>>, 'data'> {
   members: readonly Member[];
@@ -15,14 +16,23 @@ function getRowKey(_member: Member, index: number): string {
   return String(index);
 }
 
-/** A change of `query` renders only the first rows, however many members match. The rest follow. */
+function useIsTyping(query: string): boolean {
+  const [debouncedQuery, setDebouncedQuery] = useState(query);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedQuery(query), TYPING_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [query]);
+  return query !== debouncedQuery;
+}
+
+/** A keystroke renders only the first rows, however many match. The rest follow after a pause. */
 export function SearchResultList({ members, query, ...listProps }: Props) {
-  const isQueryChanging = useDeferredValue(query) !== query;
+  const isTyping = useIsTyping(query);
   return (
     <CardList
       // Remounting returns the list to the top when a search starts or ends.
       key={query === '' ? 'all' : 'matches'}
-      data={isQueryChanging ? members.slice(0, IMMEDIATE_ROW_COUNT) : members}
+      data={isTyping ? members.slice(0, IMMEDIATE_ROW_COUNT) : members}
       keyExtractor={getRowKey}
       {...listProps}
     />
