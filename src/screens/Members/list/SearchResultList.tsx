@@ -1,6 +1,7 @@
-import { useEffect, useState, type ComponentProps } from 'react';
+import type { ComponentProps } from 'react';
 import type { Member } from '../../../../domain/records';
 import { CardList } from '../../../components/CardList';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 
 /** More rows than fit above an open keyboard. */
 const IMMEDIATE_ROW_COUNT = 10;
@@ -16,18 +17,9 @@ function getRowKey(_member: Member, index: number): string {
   return String(index);
 }
 
-function useIsTyping(query: string): boolean {
-  const [debouncedQuery, setDebouncedQuery] = useState(query);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedQuery(query), TYPING_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [query]);
-  return query !== debouncedQuery;
-}
-
 /** A keystroke renders only the first rows, however many match. The rest follow after a pause. */
 export function SearchResultList({ members, query, ...listProps }: Props) {
-  const isTyping = useIsTyping(query);
+  const isTyping = useDebouncedValue(query, TYPING_DEBOUNCE_MS) !== query;
   return (
     <CardList
       // Remounting returns the list to the top when a search starts or ends.
