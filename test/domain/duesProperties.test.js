@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import clamp from 'lodash/clamp';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';

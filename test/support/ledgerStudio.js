@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import filter from 'lodash/filter';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
