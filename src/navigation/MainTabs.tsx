@@ -9,6 +9,7 @@ import { useReminderTaps } from '../screens/Settings/useReminderTaps';
 import { TemplatesScreen } from '../screens/Templates/TemplatesScreen';
 import { useIsOwner } from '../store/hooks';
 import { FloatingTabBar } from './FloatingTabBar';
+import { FocusedStoreProvider } from './FocusedStoreProvider';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -19,6 +20,7 @@ export function MainTabs() {
     <HasTabBarContext value>
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <FocusedStoreProvider>{children}</FocusedStoreProvider>}
         tabBar={(props) => <FloatingTabBar {...props} />}
       >
         <Tab.Screen name="Diary" component={DiaryScreen} />

@@ -14,6 +14,7 @@ import { templatesScreens } from '../screens/Templates/screens';
 import { transferScreens } from '../screens/Transfer/screens';
 import type { ScreenTable, StackRoutes } from '../screens/routes';
 import { useIsOwner } from '../store/hooks';
+import { FocusedStoreProvider } from './FocusedStoreProvider';
 import { MainTabs } from './MainTabs';
 
 const Stack = createStackNavigator<StackRoutes>();
@@ -37,6 +38,7 @@ export function StudioNavigator() {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
+      screenLayout={({ children }) => <FocusedStoreProvider>{children}</FocusedStoreProvider>}
       screenOptions={{
         headerShown: false,
         cardStyle: styles.card,
