@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { ACCENTS } from '../../src/theme/colors';
-import { createMarkSvg } from '../../src/theme/mark';
+import { createMarkSvg } from '../../domain/brand/mark';
 import { getLaunchOptions } from '../chromium';
 import { REPOSITORY_ROOT } from '../expoCli';
 

@@ -1,48 +1,22 @@
-import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { MAX_BATCH_SIZE, type RecordsResponse } from '../../domain/api/sync';
 import { filterReadableRecords } from '../../domain/permissions';
-import type { RecordLists } from '../../domain/records';
-import { idSchema, instantSchema, localDateSchema } from '../../domain/schemas/fields';
-import { countDaysBetween } from '../../domain/time';
+import { idSchema, instantSchema } from '../../domain/schemas/fields';
 import { getAuthor } from '../auth/access';
 import type { ServerContext } from '../context';
-import { readConsistently, type Database } from '../db/database';
+import { readConsistently } from '../db/database';
 import type { Server } from '../http/server';
 import { pullChanges } from './pull';
 import { pushWrites } from './push';
-import {
-  getStudioTimeZone,
-  loadRosters,
-  loadSessionRecords,
-  matchDateRange,
-} from './snapshotRepository';
-
-const MAX_DIARY_DAYS = 42;
+import { loadSessionRecords } from './snapshotRepository';
 
 const pushSchema = z.object({
   sentAt: instantSchema,
   writes: z.array(z.looseObject({ id: idSchema })).max(MAX_BATCH_SIZE),
 });
 
-const diaryRangeSchema = z
-  .object({ from: localDateSchema, to: localDateSchema })
-  .refine(
-    ({ from, to }) => from <= to && countDaysBetween(from, to) < MAX_DIARY_DAYS,
-    `from and to must span 1 to ${MAX_DIARY_DAYS} days`,
-  );
-
 export function registerSyncRoutes(server: Server, context: ServerContext): void {
   const config = { access: 'staff' } as const;
-
-  async function readRecords(
-    request: FastifyRequest,
-    load: (trx: Database, studioId: string) => Promise<RecordLists>,
-  ): Promise<RecordsResponse> {
-    const reader = getAuthor(request);
-    const records = await readConsistently(context.db, (trx) => load(trx, reader.studioId));
-    return { records: filterReadableRecords(reader, records) };
-  }
 
   server.get(
     '/sync',
@@ -66,22 +40,6 @@ export function registerSyncRoutes(server: Server, context: ServerContext): void
   );
 
   server.get(
-    '/sync/diary',
-    {
-      config,
-      schema: {
-        summary: 'Get the sessions of a date range with their rosters.',
-        querystring: diaryRangeSchema,
-      },
-    },
-    (request) =>
-      readRecords(request, async (trx, studioId) => {
-        const timeZone = await getStudioTimeZone(trx, studioId);
-        return loadRosters(trx, studioId, matchDateRange('starts_at', request.query, timeZone));
-      }),
-  );
-
-  server.get(
     '/sync/sessions/:id',
     {
       config,
@@ -90,7 +48,12 @@ export function registerSyncRoutes(server: Server, context: ServerContext): void
         params: z.object({ id: idSchema }),
       },
     },
-    (request) =>
-      readRecords(request, (trx, studioId) => loadSessionRecords(trx, studioId, request.params.id)),
+    async (request): Promise<RecordsResponse> => {
+      const reader = getAuthor(request);
+      const records = await readConsistently(context.db, (trx) =>
+        loadSessionRecords(trx, reader.studioId, request.params.id),
+      );
+      return { records: filterReadableRecords(reader, records) };
+    },
   );
 }

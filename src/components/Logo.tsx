@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import { createMarkSvg } from '../theme/mark';
+import { createMarkSvg } from '../../domain/brand/mark';
 import { useTheme } from '../theme/ThemeProvider';
 import { AccentGradient } from './AccentGradient';
 

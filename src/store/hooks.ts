@@ -1,7 +1,7 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
-import { useMemo } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useCallback, useMemo } from 'react';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import type { RecordReader } from '../../domain/store/recordReader';
 import { selectIsOnline, selectIsOwner } from './selectors';
 import type { AppDispatch, RootState } from './types';
@@ -16,6 +16,12 @@ export const useAppSelector = useSelector.withTypes<RootState>();
 export function useRecords<T>(select: (records: RecordReader) => T): T {
   const selectMemoized = useMemo(() => lruMemoize(select), [select]);
   return useAppSelector((state) => selectMemoized(state.data.view), isEqual);
+}
+
+/** Lets an event handler read the current records without subscribing its component to them. */
+export function useGetRecords(): () => RecordReader {
+  const store = useStore<RootState>();
+  return useCallback(() => store.getState().data.view, [store]);
 }
 
 export function useIsOwner(): boolean {

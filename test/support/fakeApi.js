@@ -17,9 +17,6 @@ export class FakeApi {
   routes = {
     'GET /me': ({ token }) => this.getCredentials(token).account,
     'GET /sync': ({ query }, author) => this.pullChanges(query?.since, author),
-    'GET /sync/diary': (_request, author) => ({
-      records: filterReadableRecords(author, this.listRecords()),
-    }),
     'POST /sync/writes': ({ body }, author) => ({ results: this.pushWrites(body, author) }),
     'POST /auth/sign-out': () => null,
   };

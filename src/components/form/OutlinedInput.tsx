@@ -32,6 +32,7 @@ export function OutlinedInput({ label, hint, error, multiline, ...inputProps }: 
     <FieldFrame label={label} hint={hint} error={error}>
       <TextInput
         mode="outlined"
+        dense
         aria-label={label}
         error={error !== undefined}
         multiline={multiline}

@@ -34,10 +34,6 @@ export const cards = {
     title: 'This card is no longer here',
     message: 'Its member was deleted, or its sale was never saved.',
   },
-  older: {
-    offline: 'Older entries will load when you are back online.',
-    failed: 'Older entries didn’t load.',
-  },
   member: {
     none: 'No stamp card in use',
     moreInUse_one: 'Show {{count}} more card in use',

@@ -53,6 +53,10 @@ export const common = {
     failedTitle: 'This didn’t load',
     failedMessage: 'Nothing is lost. Try again in a moment.',
   },
+  older: {
+    offline: 'Older entries will load when you are back online.',
+    failed: 'Older entries didn’t load.',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'Your check-ins and payments are safe on this phone.',

@@ -7,7 +7,7 @@ import { useDialog } from '../../components/DialogProvider';
 import { useSnackbar } from '../../components/SnackbarProvider';
 import { createId } from '../../device/createId';
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';
-import { useGetRecords } from '../CheckIn/useGetRecords';
+import { useGetRecords } from '../../store/hooks';
 
 function createBookingWrite(sessionId: string, memberIds: string[]): WriteRequest {
   const [memberId] = memberIds;

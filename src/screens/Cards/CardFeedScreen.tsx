@@ -12,8 +12,8 @@ import { useStudio } from '../../hooks/useStudio';
 import { useRecords } from '../../store/hooks';
 import { FeedRow } from './activity/FeedRow';
 import { useCardActivityInfiniteQuery } from './cardsApi';
-import { PagingFooter } from './PagingFooter';
-import { usePaging } from './usePaging';
+import { PagingFooter } from '../../components/PagingFooter';
+import { usePaging } from '../../api/usePaging';
 
 /** Events of the cached window come from the store, unsent ones included. Older ones are paged. */
 export function CardFeedScreen() {

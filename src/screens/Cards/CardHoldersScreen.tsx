@@ -12,7 +12,7 @@ import { useRecords } from '../../store/hooks';
 import { space } from '../../theme/tokens';
 import type { ScreenProps } from '../routes';
 import { CardSummary } from './face/CardSummary';
-import { PagingFooter } from './PagingFooter';
+import { PagingFooter } from '../../components/PagingFooter';
 import { useFinishedCards } from './useFinishedCards';
 
 const TABS = ['inUse', 'finished'] as const;

@@ -14,7 +14,7 @@ import { useIsOwner, useRecords } from '../../store/hooks';
 import { space } from '../../theme/tokens';
 import { CardFace } from './face/CardFace';
 import { CardSummary } from './face/CardSummary';
-import { PagingFooter } from './PagingFooter';
+import { PagingFooter } from '../../components/PagingFooter';
 import { useCardText } from './useCardText';
 import { useFinishedCards } from './useFinishedCards';
 

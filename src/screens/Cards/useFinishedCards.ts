@@ -3,7 +3,7 @@ import type { Instant, StampCard } from '../../../domain/records';
 import { isCardUsable, sortCardsByLatestPurchase } from '../../../domain/stampCards';
 import { useRecords } from '../../store/hooks';
 import { useFinishedCardsInfiniteQuery, type CardFilter } from './cardsApi';
-import { usePaging, type Paging } from './usePaging';
+import { usePaging, type Paging } from '../../api/usePaging';
 
 /** Merges the server's pages with the cached cards, which win because they include unsent writes. */
 export function useFinishedCards(

@@ -5,7 +5,7 @@ import type { RecordReader } from '../../../domain/store/recordReader';
 import { Fill } from '../../components/Row';
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';
 import { useTapLock } from '../../hooks/useTapLock';
-import { useIsOwner, useRecords } from '../../store/hooks';
+import { useIsOwner, useRecords, useGetRecords } from '../../store/hooks';
 import { SellCardSheet } from '../Cards/SellCardSheet';
 import { SettleDuesSheet } from '../Members/SettleDuesSheet';
 import {
@@ -18,7 +18,6 @@ import {
 } from './checkInContext';
 import { PaymentSheet } from './PaymentSheet';
 import { useCheckInActions } from './useCheckInActions';
-import { useGetRecords } from './useGetRecords';
 
 /** Holds the state of check-in and hosts its sheets, so that a tap does not re-render `children`. */
 export function CheckInProvider({

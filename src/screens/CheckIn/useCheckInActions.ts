@@ -22,7 +22,7 @@ import { createId } from '../../device/createId';
 import { useFormat } from '../../hooks/useFormat';
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';
 import type { CheckInActions, MemberSheet } from './checkInContext';
-import { useGetRecords } from './useGetRecords';
+import { useGetRecords } from '../../store/hooks';
 
 interface Options {
   session: Session;

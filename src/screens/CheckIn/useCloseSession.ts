@@ -7,7 +7,7 @@ import { useDialog } from '../../components/DialogProvider';
 import { useFormat } from '../../hooks/useFormat';
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';
 import { formatNames } from './formatNames';
-import { useGetRecords } from './useGetRecords';
+import { useGetRecords } from '../../store/hooks';
 
 /** Returns a function that asks about blank payments, if any, and then closes `session`. */
 export function useCloseSession(session: Session, onClosed: () => void): () => Promise<void> {

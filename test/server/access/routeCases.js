@@ -75,7 +75,6 @@ export function getStaffRouteCases(studio) {
   return {
     'GET /sync': { expectedText: studio.lastName },
     'POST /sync/writes': { body: { sentAt: studio.now, writes: [] }, expectedText: '"results":[]' },
-    'GET /sync/diary': { query: dateRange, expectedText: studio.dueId },
     'GET /sync/sessions/:id': { params: { id: sessionId }, expectedText: studio.dueId },
     'GET /schedule/counts': { query: dateRange, expectedText: sessionId },
     'GET /schedule/sessions': { query: dateRange, expectedText: sessionId },

@@ -11,7 +11,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { useRecords } from '../../../store/hooks';
 import { useLoadedRecords } from '../../../sync/useLoadedRecords';
-import { PagingFooter } from '../PagingFooter';
+import { PagingFooter } from '../../../components/PagingFooter';
 import { useCardText } from '../useCardText';
 import { BalanceChange } from './BalanceChange';
 import { useEventAppearance } from './useEventAppearance';

@@ -17,7 +17,7 @@ import { runCommand } from '../../../sync/onlineActions';
 import { syncNow } from '../../../sync/syncNow';
 import { useDeletionPreviewQuery } from '../membersApi';
 import { useSetArchived } from '../profile/useSetArchived';
-import { useRefetchOnSync } from '../useRefetchOnSync';
+import { useRefetchOnMemberChange } from '../useRefetchOnMemberChange';
 import { RemovedRecords, RevenueNotice } from './DeletionSummary';
 
 /** Suggests archiving a member who has payments, then confirms the deletion by typing. */
@@ -31,7 +31,7 @@ export function DeleteMemberSheet({ member, onClose }: { member: Member; onClose
   const [isArchiveDeclined, setIsArchiveDeclined] = useState(false);
   const query = useDeletionPreviewQuery(member.id);
   const loadStatus = useQueryStatus(query);
-  useRefetchOnSync(query, member.id);
+  useRefetchOnMemberChange(query, member.id);
   const preview = query.currentData;
   const name = getFullName(member);
   const sheetProps = { title: t('members.delete.title', { name }), onClose };

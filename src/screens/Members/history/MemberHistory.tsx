@@ -5,10 +5,10 @@ import type { Payment } from '../../../../domain/records';
 import { EmptyView } from '../../../components/EmptyView';
 import { RowGroup } from '../../../components/RowGroup';
 import { useRecords } from '../../../store/hooks';
-import { PagingFooter } from '../../Cards/PagingFooter';
-import { usePaging } from '../../Cards/usePaging';
+import { PagingFooter } from '../../../components/PagingFooter';
+import { usePaging } from '../../../api/usePaging';
 import { useMemberHistoryInfiniteQuery, type HistoryRequest } from '../membersApi';
-import { useRefetchOnSync } from '../useRefetchOnSync';
+import { useRefetchOnMemberChange } from '../useRefetchOnMemberChange';
 import { AttendanceRow } from './AttendanceRow';
 import { PaymentRow } from './PaymentRow';
 import { VoidPaymentSheet } from './VoidPaymentSheet';
@@ -20,7 +20,7 @@ export function MemberHistory({ memberId, kind }: HistoryRequest) {
   const cachedEntries = useRecords((records) => listHistoryEntries(records, memberId, kind));
   const query = useMemberHistoryInfiniteQuery({ memberId, kind });
   const paging = usePaging(query);
-  useRefetchOnSync(query, memberId);
+  useRefetchOnMemberChange(query, memberId);
   const entries = combineHistory(cachedEntries, query.currentData?.pages ?? []);
 
   return (

@@ -18,7 +18,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAppDispatch } from '../../../store/hooks';
 import { runCommand } from '../../../sync/onlineActions';
 import { useMergePreviewQuery } from '../membersApi';
-import { useRefetchOnSync } from '../useRefetchOnSync';
+import { useRefetchOnMemberChange } from '../useRefetchOnMemberChange';
 import { MergeResult } from './MergeResult';
 import { useDescribeRecord } from './useDescribeRecord';
 
@@ -39,7 +39,7 @@ export function MergeSheet({ member, other, onClose }: Props) {
   const request = { keptId, mergedId: keptId === member.id ? other.id : member.id };
   const query = useMergePreviewQuery(request);
   const loadStatus = useQueryStatus(query);
-  useRefetchOnSync(query, member.id, other.id);
+  useRefetchOnMemberChange(query, member.id, other.id);
   const preview = query.currentData;
 
   async function confirmMerge({ member: kept }: MergePreview) {

@@ -1,5 +1,5 @@
-import { useQueryStatus } from '../../api/useQueryStatus';
-import type { LoadedRecords } from '../../sync/useLoadedRecords';
+import { useQueryStatus } from './useQueryStatus';
+import type { LoadedRecords } from '../sync/useLoadedRecords';
 
 export interface Paging extends LoadedRecords {
   /** Set if another page can be loaded. */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { LoadStatus } from '../../components/LoadStatus';
-import { Notice } from '../../components/Notice';
-import type { Paging } from './usePaging';
+import { Button } from './Button';
+import { LoadStatus } from './LoadStatus';
+import { Notice } from './Notice';
+import type { Paging } from '../api/usePaging';
 
 /** Ends a list whose latest entries are cached and whose older entries load on demand. */
 export function PagingFooter({ status, retry, showMore }: Paging) {
@@ -11,12 +11,12 @@ export function PagingFooter({ status, retry, showMore }: Paging) {
     case 'loading':
       return <LoadStatus status={status} retry={retry} />;
     case 'offline':
-      return <Notice tone="neutral" icon="offline" message={t('cards.older.offline')} />;
+      return <Notice tone="neutral" icon="offline" message={t('common.older.offline')} />;
     case 'failed':
       return (
         <Notice
           icon="warning"
-          message={t('cards.older.failed')}
+          message={t('common.older.failed')}
           trailing={<Button variant="text" label={t('common.retry')} onPress={retry} />}
         />
       );

@@ -1,1 +1,0 @@
-export { createMarkSvg } from '../../domain/brand/mark';
