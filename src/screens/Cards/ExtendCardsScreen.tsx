@@ -15,6 +15,7 @@ import { IntegerField } from '../../components/form/NumberField';
 import { TextField } from '../../components/form/TextField';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { LoadStatus } from '../../components/LoadStatus';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useSnackbar } from '../../components/SnackbarProvider';
 import { createId } from '../../device/createId';
@@ -48,6 +49,7 @@ export function ExtendCardsScreen({ navigation, route }: ScreenProps<'ExtendCard
   const [dayCount, expiredSince] = useWatch({ control, name: ['dayCount', 'expiredSince'] });
   const query = useCardExtensionQuery({ expiredSince: expiredSince ?? undefined });
   const previewStatus = useQueryStatus(query);
+  const isOffline = previewStatus.status === 'offline';
   const preview = query.currentData;
   const previewDayCount = extensionFieldsSchema.shape.dayCount.safeParse(dayCount).data ?? 0;
 
@@ -79,6 +81,9 @@ export function ExtendCardsScreen({ navigation, route }: ScreenProps<'ExtendCard
       }
     >
       <FormContent>
+        {isOffline && (
+          <Notice tone="neutral" icon="offline" message={t('cards.extendAll.offline')} />
+        )}
         <IntegerField control={control} name="dayCount" label={t('cards.extendAll.dayCount')} />
         <TextField control={control} name="note" label={t('cards.field.reason')} />
         <DateTimeField
@@ -89,7 +94,7 @@ export function ExtendCardsScreen({ navigation, route }: ScreenProps<'ExtendCard
           emptyText={t('cards.extendAll.onlyInUse')}
           hint={t('cards.extendAll.expiredSinceHint')}
         />
-        <LoadStatus {...previewStatus} offlineMessage={t('cards.extendAll.offline')} />
+        {!isOffline && <LoadStatus {...previewStatus} />}
         {preview && <ExtensionPreviewList {...preview} dayCount={previewDayCount} />}
       </FormContent>
     </Screen>
