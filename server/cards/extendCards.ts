@@ -11,7 +11,6 @@ import { getStartOfDay } from '../../domain/time';
 import type { Author } from '../../domain/writes/context';
 import type { WriteRequest } from '../../domain/writes/write';
 import type { ServerContext } from '../context';
-import type { Database } from '../db/database';
 import { changeStudio } from '../sync/changeStudio';
 import { executeWrites } from '../sync/push';
 import { getStudioTimeZone } from '../sync/snapshotRepository';
