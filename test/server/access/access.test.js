@@ -43,8 +43,13 @@ const server = new TestServer({
 // The studios are created before the tests are collected, because the tables hold their ids.
 server.fixedNow = '2027-03-10T12:00:00.000Z';
 await server.start();
-const home = await createPopulatedStudio(server, 'Home');
-const other = await createPopulatedStudio(server, 'Other');
+const [home, other] = await Promise.all(
+  ['Home', 'Other'].map((label) => createPopulatedStudio(server, label)),
+).catch(async (error) => {
+  // afterAll does not run when collection fails.
+  await server.stop();
+  throw error;
+});
 // Restoring a mail that was still in the outbox would send it again after every test.
 const initialDump = (await dumpDatabase(server.db)).filter(
   (row) => row.tableName !== 'mail_outbox',
