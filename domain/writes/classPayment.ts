@@ -1,6 +1,6 @@
 import { deriveId } from '../ids';
 import { isMoneyMethod } from '../money';
-import type { Attendance, Payment, PaymentEntry, Session } from '../records';
+import type { Attendance, Instant, Payment, PaymentEntry, Session } from '../records';
 import { listUsableCards } from '../stampCards';
 import { getSessionSubject, requireSession, type WriteContext } from './context';
 import { buildPayment, replacePayment } from './paymentLedger';
@@ -22,12 +22,18 @@ export function deriveClassPaymentId(writeId: string, attendanceId: string): str
   return deriveId(writeId, `payment/${attendanceId}`);
 }
 
+/** A payment is never dated in the future. */
+export function clampTakenAt({ now }: WriteContext, takenAt: Instant): Instant {
+  return takenAt < now ? takenAt : now;
+}
+
 function isSameChoice(payment: Payment, choice: PaymentChoice): boolean {
   if (payment.method !== choice.method) return false;
   if (choice.method === 'stamp' || choice.method === 'free') return true;
   return (
     payment.amount === choice.amount &&
-    payment.createdAt === (choice.createdAt ?? payment.createdAt)
+    payment.createdAt === (choice.createdAt ?? payment.createdAt) &&
+    payment.createdBy === (choice.createdBy ?? payment.createdBy)
   );
 }
 

@@ -1,6 +1,7 @@
 import { deriveId } from '../ids';
 import { isMoneyMethod } from '../money';
-import type { Money, PaymentMethod } from '../records';
+import type { Instant, Money, PaymentMethod } from '../records';
+import { clampTakenAt } from './classPayment';
 import { getSessionSubject, NO_SUBJECT, type WriteContext } from './context';
 import type { RefusalCode } from './refusal';
 import { addReview } from './reviewLog';
@@ -10,6 +11,7 @@ import type { PendingWrite } from './write';
 interface WritePayment {
   method: PaymentMethod;
   amount: Money;
+  takenAt?: Instant;
   memberId: string;
   sessionId?: string;
   cardName?: string;
@@ -62,7 +64,7 @@ export function reportRefusedPayment(
       ...payment,
       id: getFirstAttemptId(write),
       stampCardId: null,
-      createdAt: at,
+      createdAt: clampTakenAt(context, payment.takenAt ?? at),
       createdBy: author.userId,
     },
     refusalCode,

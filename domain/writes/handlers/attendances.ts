@@ -2,7 +2,7 @@ import { getAttendanceId } from '../../ids';
 import { isMoneyMethod } from '../../money';
 import type { Attendance, PaymentMethod } from '../../records';
 import { getClosingTime } from '../../sessions';
-import { setClassPayment, type PaymentChoice } from '../classPayment';
+import { clampTakenAt, setClassPayment, type PaymentChoice } from '../classPayment';
 import { getSessionSubject, requireMember, requireSession, type WriteContext } from '../context';
 import { RefusalError } from '../refusal';
 import { addReview } from '../reviewLog';
@@ -47,14 +47,14 @@ export function markAttendance(
 }
 
 function toPaymentChoice(
-  { now }: WriteContext,
+  context: WriteContext,
   { replacedPayment }: Attendance,
   { method, amount, takenAt, restorePaymentId }: NonNullable<AttendancePayload['payment']>,
 ): PaymentChoice {
   if (replacedPayment?.method === method && replacedPayment.id === restorePaymentId)
     return replacedPayment;
   if (takenAt === undefined) return { method, amount };
-  return { method, amount, createdAt: takenAt < now ? takenAt : now };
+  return { method, amount, createdAt: clampTakenAt(context, takenAt) };
 }
 
 export function setAttendance(
