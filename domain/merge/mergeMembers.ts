@@ -64,6 +64,6 @@ export function mergeMembers(context: WriteContext, request: MergeRequest): Merg
     member: requireMember(context, keptId),
     stampCount: countUsableStamps(draft.listBy('cardsByMember', keptId), at),
     attendanceCount: countAttendedClasses(draft, keptId),
-    overlaps: orderBy(overlaps, 'sessionStartsAt', 'desc'),
+    overlaps: orderBy(overlaps, (overlap) => overlap.startsAt, 'desc'),
   };
 }

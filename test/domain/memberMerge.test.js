@@ -197,3 +197,9 @@ describe('any two histories', () => {
     });
   });
 });
+
+test('the preview lists overlapping classes newest first', () => {
+  const checkIns = [2, 0, 1].map((sessionIndex) => buildCheckIn('cash', sessionIndex));
+  const { studio, overlaps } = mergeLedgers(checkIns, checkIns);
+  expect(overlaps.map(({ sessionId }) => sessionId)).toEqual(studio.sessionIds.slice(0, 3));
+});
