@@ -1,4 +1,5 @@
 import range from 'lodash/range';
+import sumBy from 'lodash/sumBy';
 import type { ImportRow } from '../api/imports';
 import type { ChangeSet, Instant } from '../records';
 import { MAX_NOTES_LENGTH } from '../schemas/member';
@@ -60,7 +61,8 @@ export function applyImport(
   for (const { rows, member, addsCards, addsDebt } of people) {
     const memberId = member?.id ?? createId();
     if (!member) {
-      const { firstName, lastName, archived, credit } = rows[0];
+      const { firstName, lastName, archived } = rows[0];
+      const credit = sumBy(rows, (row) => row.credit ?? 0);
       setMember(context, memberId, { firstName, lastName, archived });
       // An opening credit has no settlement, which would count as money received today.
       if (credit) context.draft.patch('members', memberId, { dueBalance: -credit });

@@ -102,3 +102,12 @@ test('an unanswered date question imports nobody', async () => {
   });
   expect((await owner.fetchSnapshot()).list('members')).toEqual([]);
 });
+
+test("credit in a person's later row is imported", async () => {
+  const owner = await server.createOwner();
+  await commitImport(
+    owner,
+    'Name,Email,Stamps left,Credit held\nIvo,ivo@example.org,3,\nIvo,ivo@example.org,,12.50',
+  );
+  expect((await owner.fetchSnapshot()).list('members')).toMatchObject([{ dueBalance: -1250 }]);
+});
