@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { useEffect, useState } from 'react';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useGetSlugAvailabilityQuery } from './bookingApi';
 
 const DEBOUNCE_MS = 300;
@@ -8,11 +8,7 @@ type SlugStatus = 'unknown' | 'checking' | 'available' | 'taken';
 
 /** Checks the availability of `slug` once typing pauses. A null `slug` is not checked. */
 export function useSlugStatus(slug: string | null): SlugStatus {
-  const [debouncedSlug, setDebouncedSlug] = useState(slug);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedSlug(slug), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [slug]);
+  const debouncedSlug = useDebouncedValue(slug, DEBOUNCE_MS);
   const { currentData, isError } = useGetSlugAvailabilityQuery(
     slug !== null && slug === debouncedSlug ? slug : skipToken,
   );
