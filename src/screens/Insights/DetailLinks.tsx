@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DateRange } from '../../../domain/time';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 
-export function DetailLinks({ range }: { range: DateRange }) {
+export const DetailLinks = memo(function DetailLinks({ range }: { range: DateRange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -29,4 +30,4 @@ export function DetailLinks({ range }: { range: DateRange }) {
       />
     </RowGroup>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { DateRange } from '../../../domain/time';
@@ -16,7 +17,7 @@ const HELP_TOPICS = [
   { name: 'export', icon: 'share' },
 ] as const;
 
-export function InsightsActions({ range }: { range: DateRange }) {
+export const InsightsActions = memo(function InsightsActions({ range }: { range: DateRange }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -51,7 +52,7 @@ export function InsightsActions({ range }: { range: DateRange }) {
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   spinner: { width: MIN_TOUCH_SIZE },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
@@ -10,7 +10,7 @@ import type { Period, PeriodUnit } from './usePeriod';
 
 const UNITS: PeriodUnit[] = ['week', 'month', 'custom'];
 
-export function PeriodPicker({ period }: { period: Period }) {
+export const PeriodPicker = memo(function PeriodPicker({ period }: { period: Period }) {
   const { t } = useTranslation();
   const { formatRange } = useInsightsFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -35,7 +35,7 @@ export function PeriodPicker({ period }: { period: Period }) {
       {isSheetOpen && <CustomPeriodSheet period={period} onClose={() => setIsSheetOpen(false)} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The stepper's touch targets already leave space below its text.

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import isEqual from 'lodash/isEqual';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { PeriodFigures } from '../../../domain/api/insights';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
@@ -31,23 +33,39 @@ function EmptyPeriod() {
   );
 }
 
+/** A refetch that changes only `computedAt` needs no render. */
+function arePropsEqual(previous: TrendCardProps, next: TrendCardProps): boolean {
+  const report = { ...next.report, computedAt: previous.report.computedAt };
+  return isEqual(previous, { ...next, report });
+}
+
+/** Mounts its cards in a background render, so that the totals are painted first. */
+function ChartCards(props: TrendCardProps) {
+  const isFirstRenderDone = useDeferredValue(true, false);
+  if (!isFirstRenderDone) return <View style={styles.placeholder} />;
+  const { current, busiestTimes } = props.report;
+  return (
+    <>
+      {/* The key clears the selected point when the period changes. */}
+      <TrendCard key={`${current.from}/${current.to}`} {...props} />
+      <PaymentsCard figures={current} />
+      <BusiestTimesCard slots={busiestTimes} />
+    </>
+  );
+}
+
 export const ReportCards = memo(function ReportCards(props: TrendCardProps) {
-  const { report } = props;
-  const { current, previous, owed } = report;
+  const { current, previous, owed } = props.report;
   const hasTotals = hasActivity(current) || hasActivity(previous) || owed.amount > 0;
   return (
     <>
-      {hasTotals && <TotalsCard report={report} />}
-      {hasActivity(current) ? (
-        <>
-          {/* The key clears the selected point when the period changes. */}
-          <TrendCard key={`${current.from}/${current.to}`} {...props} />
-          <PaymentsCard figures={current} />
-          <BusiestTimesCard slots={report.busiestTimes} />
-        </>
-      ) : (
-        <EmptyPeriod />
-      )}
+      {hasTotals && <TotalsCard report={props.report} />}
+      {hasActivity(current) ? <ChartCards {...props} /> : <EmptyPeriod />}
     </>
   );
+}, arePropsEqual);
+
+const styles = StyleSheet.create({
+  // About the height of the three cards, so that the rows below them do not flash into view.
+  placeholder: { height: 720 },
 });

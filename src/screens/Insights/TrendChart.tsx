@@ -9,7 +9,7 @@ import {
   getIndexAtX,
   getPointX,
   getPointY,
-  type TrendLayout,
+  type TrendDrawingProps,
   type TrendSeries,
 } from './trendLayout';
 import { TrendLines } from './TrendLines';
@@ -18,13 +18,7 @@ import { useLineStyles } from './useLineStyles';
 /** A horizontal drag of this distance selects points. A vertical one scrolls the screen. */
 const DRAG_THRESHOLD = 8;
 
-interface MarkerProps {
-  series: TrendSeries;
-  layout: TrendLayout;
-  index: number;
-}
-
-function Marker({ series, layout, index }: MarkerProps) {
+function Marker({ series, layout, index }: TrendDrawingProps & { index: number }) {
   const { colors } = useTheme();
   const lineStyles = useLineStyles();
   const x = getPointX(layout, index);
@@ -67,10 +61,7 @@ export function TrendChart({ series, width, selectedIndex, onSelect }: Props) {
       .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .onUpdate(selectPoint);
     const tap = Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(selectPoint);
-    const hold = Gesture.LongPress()
-      .runOnJS(true)
-
-      .onStart(selectPoint);
+    const hold = Gesture.LongPress().runOnJS(true).onStart(selectPoint);
     return Gesture.Simultaneous(drag, tap, hold);
   }, [layout, onSelect]);
 

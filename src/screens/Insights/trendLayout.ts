@@ -30,6 +30,11 @@ export interface TrendSeries {
   formatValue: (value: number) => string;
 }
 
+export interface TrendDrawingProps {
+  series: TrendSeries;
+  layout: TrendLayout;
+}
+
 function estimateLabelWidth(label: string): number {
   return label.length * TICK_CHARACTER_WIDTH + TICK_PADDING;
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { getEarlierDate, shiftPeriod } from '../../../domain/insights/periods';
 import type { LocalDate } from '../../../domain/records';
 import { getMonthRange, getWeekRange, type DateRange } from '../../../domain/time';
@@ -26,16 +26,18 @@ export interface Period extends Selection {
 export function usePeriod(): Period {
   const today = useFormat().toDate(useNow());
   const [selection, setSelection] = useState<Selection | null>(null);
-  const { unit, range }: Selection = selection ?? { unit: 'month', range: getMonthRange(today) };
-  return {
-    unit,
-    range,
-    today,
-    selectUnit: (nextUnit) => {
-      const lastDate = getEarlierDate(range.to, today);
-      setSelection({ unit: nextUnit, range: CALENDAR_RANGES[nextUnit](lastDate) });
-    },
-    selectRange: ({ from, to }) => setSelection({ unit: 'custom', range: { from, to } }),
-    stepPeriod: (direction) => setSelection({ unit, range: shiftPeriod(range, direction) }),
-  };
+  return useMemo(() => {
+    const { unit, range }: Selection = selection ?? { unit: 'month', range: getMonthRange(today) };
+    return {
+      unit,
+      range,
+      today,
+      selectUnit: (nextUnit) => {
+        const lastDate = getEarlierDate(range.to, today);
+        setSelection({ unit: nextUnit, range: CALENDAR_RANGES[nextUnit](lastDate) });
+      },
+      selectRange: ({ from, to }) => setSelection({ unit: 'custom', range: { from, to } }),
+      stepPeriod: (direction) => setSelection({ unit, range: shiftPeriod(range, direction) }),
+    };
+  }, [selection, today]);
 }
