@@ -17,6 +17,8 @@ export interface SnackbarContent {
 
 interface SnackbarControls {
   showSnackbar: (content: SnackbarContent) => void;
+  /** Does nothing if another message has replaced `message`. */
+  dismissSnackbar: (message: string) => void;
   /** Returns a function that releases the reservation. */
   reserveClearance: (height: number) => () => void;
 }
@@ -26,6 +28,10 @@ const [SnackbarContext, useSnackbarControls] =
 
 export function useSnackbar(): SnackbarControls['showSnackbar'] {
   return useSnackbarControls().showSnackbar;
+}
+
+export function useDismissSnackbar(): SnackbarControls['dismissSnackbar'] {
+  return useSnackbarControls().dismissSnackbar;
 }
 
 /** Keeps the snackbar above the bottom `height` points while the calling screen is focused. */
@@ -46,6 +52,8 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
         // iOS has no live regions.
         if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(next.message);
       },
+      dismissSnackbar: (message) =>
+        setContent((current) => (current?.message === message ? null : current)),
       reserveClearance: (height) => {
         const reservation = { height };
         setReservations((current) => [...current, reservation]);

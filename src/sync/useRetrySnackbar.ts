@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSnackbar } from '../components/SnackbarProvider';
+import { useDismissSnackbar, useSnackbar } from '../components/SnackbarProvider';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectPendingCount } from '../store/selectors';
 import type { RootState } from '../store/types';
@@ -13,11 +13,15 @@ function selectCanRetry(state: RootState): boolean {
   return hasNetwork && !state.auth.isExpired && selectPendingCount(state) > 0;
 }
 
-/** Offers Retry when writes fail to send: once per outage, and again if that retry fails. */
+/**
+ * Offers Retry when writes fail to send: once per outage, and again if that retry fails. The
+ * snackbar is dismissed as soon as a retry is no longer needed or possible.
+ */
 export function useRetrySnackbar(): void {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
+  const dismissSnackbar = useDismissSnackbar();
   const failureCount = useAppSelector((state) => state.connection.failureCount);
   const canRetry = useAppSelector(selectCanRetry);
   const hasOfferedRef = useRef(false);
@@ -39,4 +43,9 @@ export function useRetrySnackbar(): void {
     if (failureCount === 0) hasOfferedRef.current = false;
     else offerRetry();
   }, [failureCount]);
+
+  useEffect(() => {
+    if (!canRetry) return;
+    return () => dismissSnackbar(t('sync.sendFailed'));
+  }, [canRetry, dismissSnackbar, t]);
 }
