@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import * as writes from '../../dev/writeBuilders';
-import { expect, expectAccessible, getButton, getField, test as base } from './fixtures';
+import { expect, expectAccessible, getButton, getField, openTab, test as base } from './fixtures';
+import { confirmDialog, openStudioRow } from './settingsPage';
+import { signInWithCode } from './signIn';
 
 const NAMES = ['Aisha', 'Ben', 'Chloé'];
 
@@ -93,6 +95,54 @@ test('the class goes on after a 401, and a new sign-in sends it', async ({
   await expect(page.getByText('3 of 12 in')).toBeVisible();
   const client = await server.signIn(owner.account.email);
   await expect.poll(async () => (await client.fetchSnapshot()).list('attendances')).toHaveLength(3);
+});
+
+test('after a 401, an action that needs the server offers a sign-in', async ({
+  owner,
+  openApp,
+}) => {
+  const page = await openApp(owner);
+  await openStudioRow(page, 'Team');
+  await owner.post('/auth/sign-out');
+  await getVisibleText(page, 'Sync paused').waitFor();
+
+  await getButton(page, 'Invite an assistant').click();
+  await confirmDialog(page, 'Sign in again');
+
+  await expect(getField(page, 'E-mail')).toHaveValue(owner.account.email);
+});
+
+test('after a 401, a screen that needs the server loads after the sign-in it offers', async ({
+  server,
+  owner,
+  openApp,
+}) => {
+  const page = await openApp(owner);
+  await openTab(page, 'Studio');
+  await owner.post('/auth/sign-out');
+  await openTab(page, 'Insights');
+
+  await getButton(page, 'Sign in again').click();
+  await signInWithCode(page, server, owner.account.email);
+
+  await expect(page.getByRole('heading', { name: 'Nothing in this period' })).toBeVisible();
+});
+
+test('the retry snackbar is dismissed when the write is sent', async ({
+  server,
+  owner,
+  openRoster,
+}) => {
+  const page = await openRoster(owner);
+  await page.route(`${server.url}/**`, (route) => route.abort());
+  await takeCash(page, 'Ben');
+  await page.getByText('Sending failed').waitFor();
+
+  await page.unrouteAll();
+  await expect(page.getByText(/pending|Offline/)).toHaveCount(0);
+
+  // The timeout is shorter than the snackbar's own duration.
+  await expect(page.getByText('Sending failed')).toBeHidden({ timeout: 1000 });
 });
 
 test('an assistant retries refused cash once the session is reopened', async ({

@@ -47,6 +47,11 @@ export const common = {
     title: 'This needs a connection',
     message: 'Try again when you are back online. Check-ins and payments work without one.',
   },
+  needsSignIn: {
+    title: 'Your sign-in has run out',
+    actionMessage: 'This needs a new sign-in. Check-ins and payments work without one.',
+    loadMessage: 'This will load once you sign in again. Nothing is lost.',
+  },
   load: {
     offlineTitle: 'Not on this phone yet',
     offlineMessage: 'This will load when you are back online.',
@@ -54,7 +59,7 @@ export const common = {
     failedMessage: 'Nothing is lost. Try again in a moment.',
   },
   older: {
-    offline: 'Older entries will load when you are back online.',
+    offline: 'Older entries will load when this phone can sync.',
     failed: 'Older entries didn’t load.',
   },
   crash: {

@@ -47,6 +47,7 @@ export const insights = {
   status: {
     updated: 'Updated: {{time}}',
     notLoaded: 'Not loaded',
+    expired: 'Saved figures ({{time}}). They update once you sign in again.',
     offline: 'Saved figures ({{time}}). They update when you are back online.',
     failed: 'Saved figures ({{time}}). Newer ones didn’t load.',
     unsent_one: '{{count}} change on this phone hasn’t been sent, so it isn’t counted yet.',
