@@ -1,10 +1,17 @@
 import { readFile } from 'node:fs/promises';
 import { buildMember } from '../../dev/writeBuilders';
 import { expect, expectAccessible, getButton, getField, openTab, test } from './fixtures';
+import { openProfile, selectMenuItem } from './memberPages';
 
 async function openSetting(page, name) {
   await openTab(page, 'Studio');
   await page.getByRole('button', { name }).click();
+}
+
+async function previewRows(page, text) {
+  await openSetting(page, 'Import members');
+  await getField(page, 'Rows').fill(text);
+  await getButton(page, 'Preview').click();
 }
 
 test('a file is imported after the date question is answered', async ({ openApp, owner }) => {
@@ -33,9 +40,7 @@ test('a file is imported after the date question is answered', async ({ openApp,
 
 test('a column of pasted rows can be reassigned', async ({ openApp, owner }) => {
   const page = await openApp(owner);
-  await openSetting(page, 'Import members');
-  await getField(page, 'Rows').fill('Name\tTokens\nIvo Brandt\t4');
-  await getButton(page, 'Preview').click();
+  await previewRows(page, 'Name\tTokens\nIvo Brandt\t4');
   await page.getByRole('button', { name: 'Not used: Tokens' }).click();
   await getButton(page, 'Tokens: Don’t import').click();
   await page.getByRole('radio', { name: 'Stamps left' }).click();
@@ -47,6 +52,36 @@ test('a column of pasted rows can be reassigned', async ({ openApp, owner }) => 
   expect((await owner.fetchSnapshot()).list('stampCards')).toMatchObject([{ remaining: 4 }]);
 });
 
+test('a wrong answer to the date question can be changed', async ({ openApp, owner }) => {
+  const page = await openApp(owner);
+  await previewRows(page, 'Name,Stamps left,Expires\nIvo Brandt,7,03/04/2099');
+  await getButton(page, '3 April').click();
+
+  await page.getByRole('radio', { name: 'Month/day' }).click();
+
+  await expect(page.getByText('7 stamps · through 4 Mar 2099')).toBeVisible();
+});
+
+test('the preview marks a card that has already expired', async ({ openApp, owner }) => {
+  const page = await openApp(owner);
+
+  await previewRows(page, 'Name,Stamps left,Expires\nIvo Brandt,7,2020-03-25');
+
+  await expect(page.getByText('7 stamps · expired 25 Mar 2020')).toBeVisible();
+});
+
+test('the result lists the rows that were left out', async ({ openApp, owner }) => {
+  const page = await openApp(owner);
+  await previewRows(page, 'Name,Stamps left\nIvo Brandt,7\nAda Voss,lots');
+
+  await getButton(page, 'Import 1 row').click();
+  await getButton(page, 'Import the rest').click();
+
+  await expect(page.getByRole('heading', { name: '1 row was left out' })).toBeVisible();
+  await expect(page.getByText('Row 3')).toBeVisible();
+  await expectAccessible(page);
+});
+
 test('members are exported through the share sheet', async ({ openApp, owner }) => {
   await owner.applyWrite(buildMember());
   const page = await openApp(owner);
@@ -56,4 +91,17 @@ test('members are exported through the share sheet', async ({ openApp, owner }) 
   await page.getByRole('button', { name: 'Members' }).click();
 
   expect(await readFile(await (await download).path(), 'utf8')).toContain('Aisha,Rahman');
+});
+
+test("one member's export is named after them", async ({ openApp, owner }) => {
+  await owner.applyWrite(buildMember({ firstName: 'Zoë', lastName: 'Marsh/O’Neill' }));
+  const page = await openApp(owner);
+  await openProfile(page, 'Zoë');
+  const download = page.waitForEvent('download');
+
+  await selectMenuItem(page, 'Export their data');
+
+  expect((await download).suggestedFilename()).toMatch(
+    /^flow-room-zoe-marsh-o-neill-[\d-]+\.json$/,
+  );
 });

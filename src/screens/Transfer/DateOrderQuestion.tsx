@@ -4,7 +4,8 @@ import type { DateOrder, ImportProblem } from '../../../domain/api/imports';
 import { formatLocalDate } from '../../../domain/time';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Row } from '../../components/Row';
+import { ChoiceChips } from '../../components/ChoiceChips';
+import { Fill, Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../theme/ThemeProvider';
 import { space } from '../../theme/tokens';
@@ -38,6 +39,26 @@ export function DateOrderQuestion({ problem: { rowNumber, value, readings }, onA
         ))}
       </Row>
     </Card>
+  );
+}
+
+/** Shows the answer to the question, and lets it be changed. */
+export function DateOrderChips(props: { value: DateOrder; onChange: (value: DateOrder) => void }) {
+  const { t } = useTranslation();
+  const label = t('transfer.import.dateOrder.label');
+  const options = DATE_ORDERS.map((value) => ({
+    value,
+    label: t(`transfer.import.dateOrder.${value}`),
+  }));
+  return (
+    <Row gap="md">
+      <Text variant="label" color="secondary">
+        {label}
+      </Text>
+      <Fill>
+        <ChoiceChips {...props} label={label} options={options} />
+      </Fill>
+    </Row>
   );
 }
 

@@ -11,7 +11,8 @@ export function ImportMembersScreen() {
   const { previewed, result } = flow;
   useDiscardGuard(result === null && (previewed !== null || pastedText !== ''));
 
-  if (result) return <ImportResultStep result={result} />;
+  if (result)
+    return <ImportResultStep result={result} problems={previewed?.preview.problems ?? []} />;
   if (previewed) return <ImportPreviewStep flow={flow} previewed={previewed} />;
   return (
     <ImportSourceStep flow={flow} pastedText={pastedText} onChangePastedText={setPastedText} />

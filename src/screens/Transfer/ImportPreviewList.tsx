@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   isBlockingProblem,
+  type DateOrder,
   type ImportOptions,
   type ImportProblem,
   type PlannedRow,
@@ -13,8 +14,10 @@ import { ChoiceChips } from '../../components/ChoiceChips';
 import { Notice } from '../../components/Notice';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
 import { space } from '../../theme/tokens';
-import { DateOrderQuestion } from './DateOrderQuestion';
+import { DateOrderChips, DateOrderQuestion } from './DateOrderQuestion';
 import { ImportColumns } from './ImportColumns';
 import { ImportProblemCard, ImportRowCard } from './ImportRowCard';
 import type { PreviewedImport } from './useImport';
@@ -28,11 +31,20 @@ interface Props {
 
 export function ImportPreviewList({ previewed: { preview, options }, onChangeOptions }: Props) {
   const { t } = useTranslation();
+  const today = useFormat().toDate(useNow());
   const [chosenTab, setChosenTab] = useState<(typeof TABS)[number]>();
   const [matchedRows, newRows] = partition(preview.rows, { status: 'matched' });
   const [[blocker], problems] = partition(preview.problems, isBlockingProblem);
   const itemsByTab = { new: newRows, matched: matchedRows, problems };
   const tab = chosenTab ?? TABS.find((name) => itemsByTab[name].length > 0) ?? 'new';
+
+  function changeOptions(nextOptions: ImportOptions) {
+    // The chosen tab may be empty in the next preview.
+    setChosenTab(undefined);
+    onChangeOptions(nextOptions);
+  }
+
+  const changeDateOrder = (dateOrder: DateOrder) => changeOptions({ ...options, dateOrder });
 
   const header = (
     <View style={styles.header}>
@@ -41,22 +53,20 @@ export function ImportPreviewList({ previewed: { preview, options }, onChangeOpt
           label={t('transfer.import.sheet')}
           options={preview.sheets.map((name) => ({ value: name, label: name }))}
           value={preview.sheet}
-          onChange={(sheet) => onChangeOptions({ sheet })}
+          onChange={(sheet) => changeOptions({ sheet })}
         />
       )}
       {blocker?.code === 'no_name_column' && (
         <Notice message={t('transfer.import.problem.no_name_column')} />
       )}
       {blocker?.code === 'ambiguous_date' && (
-        <DateOrderQuestion
-          problem={blocker}
-          onAnswer={(dateOrder) => onChangeOptions({ ...options, dateOrder })}
-        />
+        <DateOrderQuestion problem={blocker} onAnswer={changeDateOrder} />
       )}
+      {options.dateOrder && <DateOrderChips value={options.dateOrder} onChange={changeDateOrder} />}
       <ImportColumns
         columns={preview.columns}
         hasHeader={preview.hasHeader}
-        onChange={(changes) => onChangeOptions({ ...options, ...changes })}
+        onChange={(changes) => changeOptions({ ...options, ...changes })}
       />
       <SegmentedTabs
         options={TABS.map((name) => ({
@@ -77,7 +87,11 @@ export function ImportPreviewList({ previewed: { preview, options }, onChangeOpt
       data={itemsByTab[tab]}
       keyExtractor={(item) => String(item.rowNumber)}
       renderItem={({ item }) =>
-        'code' in item ? <ImportProblemCard problem={item} /> : <ImportRowCard row={item} />
+        'code' in item ? (
+          <ImportProblemCard problem={item} />
+        ) : (
+          <ImportRowCard row={item} today={today} />
+        )
       }
       ListHeaderComponent={header}
       ListEmptyComponent={

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ImportProblem, PlannedRow } from '../../../domain/api/imports';
 import { getFullName } from '../../../domain/members';
+import type { LocalDate } from '../../../domain/records';
 import { Card } from '../../components/Card';
 import { Pill } from '../../components/Pill';
 import { Fill, Row } from '../../components/Row';
@@ -10,14 +11,18 @@ import { joinDetails, useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../theme/ThemeProvider';
 import { space } from '../../theme/tokens';
 
-export function ImportRowCard({ row }: { row: PlannedRow }) {
+export function ImportRowCard({ row, today }: { row: PlannedRow; today: LocalDate }) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
   const { rowNumber, stampsLeft, expiresOn, owed, credit, archived } = row;
   const details = joinDetails(row.email, row.phone, ...row.notes.split('\n'));
+  const isExpired = expiresOn !== null && expiresOn < today;
   const cardLabel = joinDetails(
     t('transfer.import.stamps', { count: stampsLeft ?? 0 }),
-    expiresOn && t('transfer.import.validThrough', { date: formatDate(expiresOn) }),
+    expiresOn &&
+      t(`transfer.import.${isExpired ? 'expired' : 'validThrough'}`, {
+        date: formatDate(expiresOn),
+      }),
   );
   return (
     <Card style={styles.card}>
@@ -36,7 +41,9 @@ export function ImportRowCard({ row }: { row: PlannedRow }) {
       ) : null}
       {stampsLeft || owed || credit || archived ? (
         <Row wrap>
-          {stampsLeft ? <Pill icon="stamp" label={cardLabel} /> : null}
+          {stampsLeft ? (
+            <Pill icon="stamp" tone={isExpired ? 'warning' : 'accent'} label={cardLabel} />
+          ) : null}
           {owed ? (
             <Pill tone="due" label={t('transfer.import.owes', { amount: formatMoney(owed) })} />
           ) : null}
@@ -55,7 +62,7 @@ export function ImportRowCard({ row }: { row: PlannedRow }) {
         </Text>
       )}
       {row.keepsBalances && (
-        <Text variant="caption" color="warning">
+        <Text variant="caption" color="muted">
           {t('transfer.import.keepsBalances')}
         </Text>
       )}

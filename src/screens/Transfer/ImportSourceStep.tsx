@@ -58,6 +58,7 @@ export function ImportSourceStep({ flow, pastedText, onChangePastedText }: Props
         <OutlinedInput
           label={t('transfer.import.pasteLabel')}
           hint={t('transfer.import.pasteHint')}
+          placeholder={t('transfer.import.pastePlaceholder')}
           value={pastedText}
           onChangeText={onChangePastedText}
           multiline
