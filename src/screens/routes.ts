@@ -15,7 +15,7 @@ import type { TransferRoutes } from './Transfer/routes';
 export type TabRoutes = {
   Diary: { date?: string } | undefined;
   Members: undefined;
-  Templates: undefined;
+  Templates: { tab: 'classes' | 'stampCards' } | undefined;
   Insights: undefined;
   Studio: undefined;
 };

@@ -11,7 +11,15 @@ import {
   getStart,
   goToDate,
 } from './diaryPage';
-import { expect, expectAccessible, getButton, getField, pickDateTime, test } from './fixtures';
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  getField,
+  openTab,
+  pickDateTime,
+  test,
+} from './fixtures';
 
 test('acceptance: a session added from a template for tomorrow shows 0/12', async ({
   openApp,
@@ -76,11 +84,63 @@ test('two weeks off cancel their sessions and offer to extend the cards', async 
   await getButton(page, 'Cancel 2 sessions').waitFor();
   await expectAccessible(page);
   await getButton(page, 'Cancel 2 sessions').click();
-  await answerDialog(page, 'Cancel 2 sessions');
   await answerDialog(page, 'Extend all cards');
 
   await expect(page.getByRole('textbox').first()).toHaveValue('14');
   expect(await fetchUpcoming(owner, 'status')).toEqual(['scheduled', 'cancelled', 'cancelled']);
+});
+
+test('time off asks first if a booked client would be e-mailed', async ({ openApp, owner }) => {
+  const memberId = await owner.applyWrite(writes.buildMember({ email: 'aisha@example.org' }));
+  await owner.applyWrite(writes.buildSession(getStart(1), { bookMemberIds: [memberId] }));
+  const page = await openApp(owner);
+
+  await chooseMenuItem(page, 'Time off');
+  await getButton(page, 'Cancel session').click();
+
+  await expect(page.getByRole('dialog')).toContainText('1 booked client will be e-mailed.');
+  expect(await fetchUpcoming(owner, 'status')).toEqual(['scheduled']);
+});
+
+test('time off entered late includes a card that expired during it', async ({ openApp, owner }) => {
+  await createClass(owner, [1]);
+  const memberId = await owner.applyWrite(writes.buildMember());
+  await owner.applyWrite(writes.buildLegacyCard(memberId, { expiresAt: getStart(-1, '00:00') }));
+  const page = await openApp(owner);
+
+  await chooseMenuItem(page, 'Time off');
+  await pickDateTime(page, 'First day off', getDate(-3));
+  await getButton(page, 'Cancel session').click();
+  await answerDialog(page, 'Extend all cards');
+
+  await expect(page.getByText('1 card will be extended')).toBeVisible();
+});
+
+test('"Schedule a class" opens the class templates even after the stamp cards', async ({
+  openApp,
+  owner,
+}) => {
+  await owner.applyWrites([
+    writes.buildClassTemplate(),
+    writes.buildClassTemplate({ title: 'Barre' }),
+  ]);
+  const page = await openApp(owner);
+  await openTab(page, 'Templates');
+  await openTab(page, 'Stamp cards');
+  await openTab(page, 'Diary');
+
+  await chooseMenuItem(page, 'Schedule a class');
+
+  await expect(getButton(page, 'Schedule Barre')).toBeVisible();
+});
+
+test('"Schedule a class" opens the form of the only template', async ({ openApp, owner }) => {
+  await createClass(owner);
+  const page = await openApp(owner);
+
+  await getButton(page, 'Schedule a class').click();
+
+  await expect(getButton(page, 'Add 12 sessions')).toBeVisible();
 });
 
 test('a cancelled session stays in the Diary and can be restored', async ({ openApp, owner }) => {

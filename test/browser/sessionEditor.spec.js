@@ -70,7 +70,6 @@ test('"This and following" moves a series and its template by half an hour', asy
   await pickDateTime(page, 'Start time', '19:30');
   await getButton(page, 'Save').click();
   await answerDialog(page, 'This and following');
-  await answerDialog(page, 'Update 2 sessions');
   await answerDialog(page, 'Move template');
 
   expect(await fetchUpcoming(owner, 'startsAt')).toEqual([

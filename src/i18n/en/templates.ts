@@ -21,6 +21,7 @@ export const templates = {
   editor: {
     newTitle: 'New class template',
     editTitle: 'Edit class template',
+    titlePlaceholder: 'Such as Morning flow',
     weekday: 'Day',
     saved: 'Template saved',
     duplicate: 'Duplicate',

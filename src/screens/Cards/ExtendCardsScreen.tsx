@@ -41,7 +41,7 @@ export function ExtendCardsScreen({ navigation, route }: ScreenProps<'ExtendCard
     resolver: zodResolver(extensionFieldsSchema),
     defaultValues: {
       dayCount: route.params.dayCount ?? DEFAULT_DAY_COUNT,
-      expiredSince: null,
+      expiredSince: route.params.expiredSince ?? null,
       note: t('cards.extendAll.defaultReason'),
     },
   });

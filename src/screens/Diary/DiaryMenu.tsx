@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { LocalDate } from '../../../domain/records';
 import { MenuButton } from '../../components/MenuButton';
+import { useOpenScheduling } from './useOpenScheduling';
 
 export function DiaryMenu({ selectedDate }: { selectedDate: LocalDate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openScheduling = useOpenScheduling();
   return (
     <MenuButton
       title={t('common.tab.Diary')}
@@ -14,7 +16,7 @@ export function DiaryMenu({ selectedDate }: { selectedDate: LocalDate }) {
           icon: 'repeat',
           title: t('diary.scheduleClass'),
           subtitle: t('diary.scheduleClassHint'),
-          onPress: () => navigation.navigate('Tabs', { screen: 'Templates' }),
+          onPress: openScheduling,
         },
         {
           icon: 'timeOff',

@@ -4,10 +4,12 @@ import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
 import { useIsOwner } from '../../store/hooks';
 import type { DiaryView } from './useDiaryRows';
+import { useOpenScheduling } from './useOpenScheduling';
 
 export function EmptyDiary({ view, isNewStudio }: { view: DiaryView; isNewStudio: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openScheduling = useOpenScheduling();
   const isOwner = useIsOwner();
   const title = t(`diary.empty.${view}`);
 
@@ -29,11 +31,7 @@ export function EmptyDiary({ view, isNewStudio }: { view: DiaryView; isNewStudio
   }
   return (
     <EmptyView icon="diary" title={title} message={t('diary.empty.owner')}>
-      <Button
-        variant="outline"
-        label={t('diary.scheduleClass')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Templates' })}
-      />
+      <Button variant="outline" label={t('diary.scheduleClass')} onPress={openScheduling} />
     </EmptyView>
   );
 }

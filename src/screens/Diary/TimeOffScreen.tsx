@@ -15,6 +15,8 @@ import { LoadStatus } from '../../components/LoadStatus';
 import { Fill, Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../store/hooks';
 import { space } from '../../theme/tokens';
 import type { ScreenProps } from '../routes';
@@ -44,6 +46,7 @@ function useRangeForm(initialDate: LocalDate) {
 export function TimeOffScreen({ route, navigation }: ScreenProps<'TimeOff'>) {
   const { t } = useTranslation();
   const { askConfirmation } = useDialog();
+  const today = useFormat().toDate(useNow());
   const changeSessions = useBulkChange();
   const openDiary = useOpenDiary();
   const { runAction, isRunning } = useAsyncAction();
@@ -68,7 +71,9 @@ export function TimeOffScreen({ route, navigation }: ScreenProps<'TimeOff'>) {
       confirmLabel: t('diary.timeOff.extendConfirm'),
       cancelLabel: t('diary.timeOff.extendDecline'),
     });
-    if (isAccepted) navigation.replace('ExtendCards', { dayCount });
+    // Time off that is entered late also covers the cards that have expired during it.
+    const expiredSince = from < today ? from : undefined;
+    if (isAccepted) navigation.replace('ExtendCards', { dayCount, expiredSince });
     else openDiary(from);
   }
 

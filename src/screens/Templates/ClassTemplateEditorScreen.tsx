@@ -95,7 +95,12 @@ export function ClassTemplateEditorScreen({
         actions={!isNew && <MenuButton title={initialValues.title} items={menuItems} />}
         onSave={form.handleSubmit(isNew ? createTemplate : updateTemplate)}
       >
-        <TextField control={form.control} name="title" label={t('diary.field.title')} />
+        <TextField
+          control={form.control}
+          name="title"
+          label={t('diary.field.title')}
+          placeholder={t('templates.editor.titlePlaceholder')}
+        />
         <WeeklySlotFields />
         <ClassDetailsFields />
         <RegularsField />

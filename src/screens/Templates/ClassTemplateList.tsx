@@ -23,6 +23,7 @@ export function ClassTemplateList() {
   const [query, setQuery] = useState('');
   const createTemplate = () => navigation.navigate('ClassTemplateEditor', {});
 
+  const hasTemplates = templates.length > 0;
   const isSearching = query !== '';
   const isMatch = createTextMatcher(query);
   const listedTemplates = isSearching
@@ -34,7 +35,7 @@ export function ClassTemplateList() {
   return (
     <>
       <CardList
-        hasAddButton
+        hasAddButton={hasTemplates}
         data={listedTemplates}
         renderItem={({ item }) => <ClassTemplateCard template={item} now={now} />}
         initialNumToRender={INITIAL_ROW_COUNT}
@@ -52,16 +53,12 @@ export function ClassTemplateList() {
               title={t('templates.emptyTitle')}
               message={t('diary.empty.newStudioMessage')}
             >
-              <Button
-                variant="tonal"
-                label={t('diary.empty.createTemplate')}
-                onPress={createTemplate}
-              />
+              <Button label={t('diary.empty.createTemplate')} onPress={createTemplate} />
             </EmptyView>
           )
         }
       />
-      <AddButton label={t('templates.add')} onPress={createTemplate} />
+      {hasTemplates && <AddButton label={t('templates.add')} onPress={createTemplate} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HelpButton } from '../../components/HelpButton';
@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { space } from '../../theme/tokens';
 import { CardTemplateList } from '../Cards/CardTemplateList';
+import type { TabRoutes } from '../routes';
 import { ClassTemplateList } from './ClassTemplateList';
 
 const TABS = ['classes', 'stampCards'] as const;
@@ -17,9 +18,12 @@ const TIPS = [
   ['stampCards', 'stampCard'],
 ] as const;
 
-export function TemplatesScreen() {
+export function TemplatesScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabRoutes, 'Templates'>) {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('classes');
+  const tab = route.params?.tab ?? 'classes';
   const tips = TIPS.map(([key, icon]) => ({
     icon,
     ...t(`templates.help.${key}`, { returnObjects: true }),
@@ -33,7 +37,7 @@ export function TemplatesScreen() {
         <SegmentedTabs
           options={TABS.map((value) => ({ value, label: t(`templates.tab.${value}`) }))}
           value={tab}
-          onChange={setTab}
+          onChange={(value) => navigation.setParams({ tab: value })}
         />
       </View>
       {tab === 'classes' ? <ClassTemplateList /> : <CardTemplateList />}

@@ -15,6 +15,16 @@ export function applyBulkChange(body: BulkChange) {
   return runCommand<BulkChangePreview>({ method: 'POST', path: '/schedule/changes', body });
 }
 
+type ConfirmableChange = Extract<BulkChange, { action: ChangeAction }>;
+
+/** Whether the change is destructive or has consequences that the user has not yet seen. */
+function needsConfirmation({ action, target }: ConfirmableChange, preview: BulkChangePreview) {
+  if (preview.notifiedCount > 0 || preview.payments.length > 0) return true;
+  // The Time off screen already lists the sessions of a date range.
+  if ('from' in target) return false;
+  return action === 'cancel' || action === 'delete' || preview.attendedCount > 0;
+}
+
 /** Returns a function that previews, confirms and applies a change, and resolves with whether it did. */
 export function useBulkChange() {
   const { t } = useTranslation();
@@ -24,7 +34,7 @@ export function useBulkChange() {
   const confirmChange = useChangeConfirmation();
   const { describePreview } = useChangeDescription();
 
-  return async (change: Extract<BulkChange, { action: ChangeAction }>): Promise<boolean> => {
+  return async (change: ConfirmableChange): Promise<boolean> => {
     const { action } = change;
     const preview = await dispatch(previewBulkChange(change));
     const sessionCount = preview.sessions.length;
@@ -33,12 +43,9 @@ export function useBulkChange() {
       await showMessage({ title: t('diary.change.nothing'), message });
       return false;
     }
-    const answer = await confirmChange({
-      action,
-      sessionCount,
-      message,
-      payments: preview.payments,
-    });
+    const answer = needsConfirmation(change, preview)
+      ? await confirmChange({ action, sessionCount, message, payments: preview.payments })
+      : {};
     if (!answer) return false;
     const { sessions } = await dispatch(applyBulkChange({ ...change, ...answer }));
     showSnackbar({ message: t(`diary.change.${action}.done`, { count: sessions.length }) });
