@@ -121,6 +121,17 @@ test('an adjustment needs a reason and is listed before it is sent', async ({ op
   await expectSynced(owner, 'stampCards').toMatchObject([{ remaining: 7 }]);
 });
 
+test('a used-up card opens from the profile in one tap', async ({ openApp, owner }) => {
+  const cardId = await owner.applyWrite(writes.buildCardSale(memberId));
+  await owner.applyWrite(buildAdjustment(cardId, -10));
+  const page = await openApp(owner);
+  await openProfile(page);
+
+  await page.getByRole('button', { name: '10-class card is used up' }).click();
+
+  await expectEvents(page, [/^Adjusted/, /^Purchased/]);
+});
+
 test('extending an expired card makes it usable again', async ({ openApp, owner }) => {
   await owner.applyWrite({
     ...writes.buildCardSale(memberId, { validDays: 30 }),
@@ -128,8 +139,7 @@ test('extending an expired card makes it usable again', async ({ openApp, owner 
   });
   const page = await openApp(owner);
   await openProfile(page);
-  await getButton(page, 'Finished cards').click();
-  await page.getByRole('button', { name: 'Expired' }).click();
+  await page.getByRole('button', { name: '10-class card expired with 10 stamps left' }).click();
 
   await getButton(page, 'Extend').click();
   await page.getByRole('radio', { name: '+4 weeks' }).click();

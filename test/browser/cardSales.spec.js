@@ -87,6 +87,30 @@ test('a sale at the door keeps cash already taken for the class', async ({ openA
   await expect(getButton(page, 'Payment for Aisha Rahman: Cash £8')).toBeVisible();
 });
 
+test('Undo after a sale at the door voids the card and restores the due', async ({
+  openApp,
+  owner,
+}) => {
+  await owner.applyWrite(writes.buildCardTemplate());
+  await owner.applyWrite(
+    writes.buildPaidCheckIn(await addLiveSession(owner, memberId), memberId, 'due'),
+  );
+  const page = await openApp(owner);
+  await openRoster(page);
+  await page.getByRole('button', { name: 'Payment for Aisha Rahman' }).click();
+  await getButton(page, 'Sell a card').click();
+  await page.getByRole('checkbox', { name: 'Stamp this class', checked: true }).waitFor();
+  await getButton(page, 'Cash').click();
+
+  await getButton(page, 'Undo').click();
+
+  await expect(getButton(page, 'Payment for Aisha Rahman: Due £8')).toBeVisible();
+  await expectSynced(owner, 'stampCards').toMatchObject([{ voidedAt: expect.any(String) }]);
+  await expectSynced(owner, 'payments').toMatchObject([
+    { kind: 'class', method: 'due', amount: 800 },
+  ]);
+});
+
 test('voiding an unused sale removes its payment and is listed', async ({ openApp, owner }) => {
   await owner.applyWrite(writes.buildCardSale(memberId));
   const page = await openApp(owner);

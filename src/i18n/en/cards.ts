@@ -36,6 +36,9 @@ export const cards = {
   },
   member: {
     none: 'No stamp card in use',
+    usedUp: '{{card}} is used up',
+    expired_one: '{{card}} expired with {{count}} stamp left',
+    expired_other: '{{card}} expired with {{count}} stamps left',
     moreInUse_one: 'Show {{count}} more card in use',
     moreInUse_other: 'Show {{count}} more cards in use',
     finished: 'Finished cards',
@@ -116,6 +119,7 @@ export const cards = {
     clears: 'Clears {{amount}} due',
     paidBy: 'Tap a payment method to sell',
     sold: '{{card}} sold to {{name}}',
+    undone: 'Sale undone',
   },
   adjust: {
     title: 'Adjust stamps',

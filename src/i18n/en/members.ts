@@ -150,7 +150,7 @@ export const members = {
     notCovered: 'Still due',
     paidBy: { cash: 'Paid in cash', card: 'Paid by card' },
     settled: '{{amount}} received. {{name}} is all settled.',
-    partlySettled: '{{amount}} received. {{balance}} still due.',
+    partlySettled: '{{amount}} received. {{name}} still owes {{balance}}.',
     nothingOwed: '{{name}} owes nothing',
   },
   reminder: {

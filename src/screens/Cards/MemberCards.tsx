@@ -3,18 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Instant } from '../../../domain/records';
-import { listUsableCards } from '../../../domain/stampCards';
+import { findLatestCard, listUsableCards } from '../../../domain/stampCards';
 import { Button } from '../../components/Button';
-import { ListRow } from '../../components/ListRow';
+import { PagingFooter } from '../../components/PagingFooter';
 import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { useIsOwner, useRecords } from '../../store/hooks';
 import { space } from '../../theme/tokens';
 import { CardFace } from './face/CardFace';
 import { CardSummary } from './face/CardSummary';
-import { PagingFooter } from '../../components/PagingFooter';
+import { NoUsableCardRow } from './NoUsableCardRow';
 import { useCardText } from './useCardText';
 import { useFinishedCards } from './useFinishedCards';
 
@@ -70,11 +69,7 @@ export function MemberCards({ memberId }: { memberId: string }) {
           onPress={() => setAreAllDrawn(true)}
         />
       )}
-      {usableCards.length === 0 && (
-        <RowGroup>
-          <ListRow icon="stampCard" title={t('cards.member.none')} />
-        </RowGroup>
-      )}
+      {usableCards.length === 0 && <NoUsableCardRow latestCard={findLatestCard(cards)} />}
       <Row wrap style={styles.actions}>
         {cards.length > 0 && (
           <Button

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { findSalePayment } from '../../../../domain/cards/sales';
 import type { Instant, StampCard, StampEvent } from '../../../../domain/records';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -25,8 +26,11 @@ interface Props {
 export const FeedRow = memo(function FeedRow({ event, pagedCard, previousAt }: Props) {
   const navigation = useNavigation();
   const { formatDay, toDate } = useFormat();
-  const { icon, title, subtitle } = useEventAppearance()(event);
   const card = useRecords((records) => records.get('stampCards', event.stampCardId)) ?? pagedCard;
+  const sale = useRecords((records) =>
+    card && event.type === 'purchase' ? findSalePayment(records, card) : undefined,
+  );
+  const { icon, title, subtitle } = useEventAppearance()(event, sale);
   const memberName = useMemberName(card?.memberId ?? null);
   // A page that was already loaded can outlive a deleted member.
   if (!memberName) return null;

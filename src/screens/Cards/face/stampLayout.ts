@@ -18,7 +18,8 @@ function getColumnCount(slotCount: number): number {
     candidates.find((candidate) => slotCount % candidate === 0);
   if (slotCount <= 5) return 5;
   if (slotCount <= 15) return findDivisor(5, 6, 4, 7) ?? 5;
-  if (slotCount <= 28) return findDivisor(6, 7, 8, 5) ?? 7;
+  if (slotCount <= 21) return findDivisor(6, 8) ?? 7;
+  if (slotCount <= 27) return findDivisor(8) ?? 9;
   if (slotCount <= 60) return 10;
   return slotCount <= 90 ? 15 : 20;
 }

@@ -15,13 +15,13 @@ import { createId } from '../../../device/createId';
 import { joinDetails, useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
 import { useStudio } from '../../../hooks/useStudio';
-import { useSubmitWrite } from '../../../hooks/useSubmitWrite';
 import { useCardText } from '../useCardText';
 import { useMemberName } from '../useMemberName';
 import { useSubmitAndClose } from '../useSubmitAndClose';
 import { SaleMethodButtons } from './SaleMethodButtons';
 import { SaleStampOptions } from './SaleStampOptions';
 import { useSaleStamps } from './useSaleStamps';
+import { useSaleUndo } from './useSaleUndo';
 
 export interface SaleProps {
   memberId: string;
@@ -43,7 +43,7 @@ export function SaleSheet({ memberId, sessionId, offers, defaultOffer, onClose }
   const now = useNow();
   const memberName = useMemberName(memberId);
   const showSnackbar = useSnackbar();
-  const submitWrite = useSubmitWrite();
+  const createUndo = useSaleUndo();
   const submitAndClose = useSubmitAndClose(onClose);
   const { control, formState, handleSubmit, reset } = useForm({
     resolver: zodResolver(saleFormSchema),
@@ -60,14 +60,17 @@ export function SaleSheet({ memberId, sessionId, offers, defaultOffer, onClose }
     const docId = createId();
     const sale = { memberId, templateId, name, total, validDays, payment: { method, amount } };
     const payload = { ...sale, ...stamps.saleFields };
+    const undoSale = createUndo({
+      cardId: docId,
+      memberId,
+      stampSessionId: payload.stampSessionId,
+    });
     if (!submitAndClose({ type: 'stampCards.set', docId, payload })) return;
 
-    const isUnused = !stamps.isClassStamped && payload.coverPaymentIds.length === 0;
-    const voidSale = () =>
-      submitWrite({ type: 'stampCards.update', docId, payload: { voided: true } });
+    const canUndo = payload.coverPaymentIds.length === 0;
     showSnackbar({
       message: t('cards.sell.sold', { card: name, name: memberName }),
-      action: isUnused ? { label: t('common.undo'), onPress: voidSale } : undefined,
+      action: canUndo ? { label: t('common.undo'), onPress: undoSale } : undefined,
     });
   }
 
