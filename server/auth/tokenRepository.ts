@@ -1,10 +1,20 @@
+import { sql } from 'kysely';
 import type { Account } from '../../domain/api/account';
-import type { Instant } from '../../domain/records';
+import type { Instant, Role } from '../../domain/records';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../domain/time';
 import type { Database } from '../db/database';
+import { executePrepared } from '../db/preparedStatements';
 import { createToken, hashSecret } from './secrets';
 
 const IDLE_LIFETIME_MS = 60 * DAY_MS;
+
+interface AccountRow {
+  id: string;
+  email: string;
+  studioId: string | null;
+  role: Role | null;
+  lastUsedAt: Instant;
+}
 
 export async function issueToken(db: Database, userId: string, now: Instant): Promise<string> {
   const token = createToken();
@@ -21,16 +31,15 @@ export async function findAccountByToken(
   now: Instant,
 ): Promise<Account | null> {
   const tokenHash = hashSecret(token);
-  const row = await db
-    .selectFrom('authTokens')
-    .innerJoin('users', 'users.id', 'authTokens.userId')
-    .leftJoin('staff', (join) =>
-      join.onRef('staff.userId', '=', 'users.id').on('staff.status', '=', 'active'),
-    )
-    .select(['users.id', 'users.email', 'staff.studioId', 'staff.role', 'lastUsedAt'])
-    .where('tokenHash', '=', tokenHash)
-    .where('lastUsedAt', '>', addMilliseconds(now, -IDLE_LIFETIME_MS))
-    .executeTakeFirst();
+  const [row] = await executePrepared(
+    db,
+    sql<AccountRow>`
+      select users.id, users.email, studio_id as "studioId", role, last_used_at as "lastUsedAt"
+      from auth_tokens
+      join users on users.id = auth_tokens.user_id
+      left join staff on staff.user_id = users.id and staff.status = 'active'
+      where token_hash = ${tokenHash} and last_used_at > ${addMilliseconds(now, -IDLE_LIFETIME_MS)}`,
+  );
   if (!row) return null;
 
   // Updated at most hourly, so that polling causes no database writes.

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import uniq from 'lodash/uniq';
+import { isMoneyMethod } from '../../domain/money';
 import type { ChangeSet } from '../../domain/records';
 import type { Database } from './database';
 import { executePrepared } from './preparedStatements';
@@ -58,7 +59,8 @@ export async function refreshDerivedFields(
   studioId: string,
   { changes, deleted }: ChangeSet,
 ): Promise<void> {
-  if (changes.attendances && (changes.payments || deleted.payments)) {
+  const addsMoney = changes.payments?.some(({ method }) => isMoneyMethod(method));
+  if (changes.attendances && (addsMoney || deleted.payments)) {
     await refreshLastMethods(
       trx,
       studioId,

@@ -1,21 +1,25 @@
 import { hash } from 'node:crypto';
 import {
   sql,
+  type Kysely,
   type PostgresPool,
   type PostgresPoolClient,
-  type QueryExecutorProvider,
   type RawBuilder,
 } from 'kysely';
 import type { Pool } from 'pg';
+import type { Tables } from './tables';
 
 const PREPARED_MARKER = '/* prepared */';
 
-/** Runs `query` as a named statement, which each connection parses and plans only once. */
+/**
+ * Runs `query` as a named statement, which each connection parses and plans only once.
+ * Column names are not converted between snake case and camel case.
+ */
 export async function executePrepared<Row>(
-  db: QueryExecutorProvider,
+  db: Kysely<Tables>,
   query: RawBuilder<Row>,
 ): Promise<Row[]> {
-  return (await sql<Row>`${sql.raw(PREPARED_MARKER)} ${query}`.execute(db)).rows;
+  return (await sql<Row>`${sql.raw(PREPARED_MARKER)} ${query}`.execute(db.withoutPlugins())).rows;
 }
 
 /** Kysely cannot name a statement, so this adapter names those that `executePrepared` marks. */
