@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import { STUDIO_HEADER, type ErrorResponse } from '../../domain/api/account';
 import { ApiError, type ApiClient, type ApiRequest } from './apiClient';
 
@@ -39,10 +40,30 @@ async function readError(response: Response): Promise<ApiError> {
   return code ? new ApiError(response.status, code) : new ApiError(0, 'unreachable');
 }
 
+/**
+ * On Android, Expo's `response.arrayBuffer()` resolves with a partial body if the connection drops
+ * or the request is aborted. Only the body's stream reports the failure.
+ */
+async function readBytes({ body }: Response): Promise<Uint8Array> {
+  if (!body) return new Uint8Array();
+  const reader = body.getReader();
+  const chunks: Uint8Array[] = [];
+  for (let result = await reader.read(); !result.done; result = await reader.read())
+    chunks.push(result.value);
+
+  const bytes = new Uint8Array(sumBy(chunks, 'length'));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
 async function readResponse(response: Response, { responseType }: ApiRequest): Promise<unknown> {
   if (!response.ok) throw await readError(response);
   if (response.status === 204) return null;
-  return responseType === 'bytes' ? new Uint8Array(await response.arrayBuffer()) : response.json();
+  return responseType === 'bytes' ? readBytes(response) : response.json();
 }
 
 export function createHttpClient(baseUrl: string): ApiClient {
