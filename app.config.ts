@@ -1,9 +1,30 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins';
+import { withEntitlementsPlist, withGradleProperties } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const APP_ID = 'app.stamproll';
+const BUILD_NUMBER = 1;
 const BRAND_COLOR = '#4F46E5';
+
+/** The notification library's dependency ShortcutBadger declares these. The app sets no badge. */
+const BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
 
 /** Android's default limit of 6 MB is less than a large studio's cache. */
 function withLargerAsyncStorage(config: ExpoConfig): ExpoConfig {
@@ -14,7 +35,15 @@ function withLargerAsyncStorage(config: ExpoConfig): ExpoConfig {
   });
 }
 
-export default withLargerAsyncStorage({
+/** The expo-notifications plugin always adds the entitlement, but reminders are local. */
+function withoutPushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+}
+
+const appConfig: ExpoConfig = {
   name: 'Stamproll',
   slug: 'stamproll',
   version,
@@ -22,9 +51,14 @@ export default withLargerAsyncStorage({
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     predictiveBackGestureEnabled: false,
     adaptiveIcon: {
@@ -32,10 +66,15 @@ export default withLargerAsyncStorage({
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
+    // Without it, Android 12 and later can deliver a reminder after its class has started.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+      ...BADGE_PERMISSIONS,
     ],
   },
   plugins: [
@@ -49,4 +88,6 @@ export default withLargerAsyncStorage({
       { image: './assets/splash-icon.png', imageWidth: 140, backgroundColor: BRAND_COLOR },
     ],
   ],
-});
+};
+
+export default withoutPushEntitlement(withLargerAsyncStorage(appConfig));
