@@ -1,6 +1,7 @@
 import {
   useContext,
   useEffect,
+  useId,
   useState,
   type Dispatch,
   type PropsWithChildren,
@@ -28,21 +29,34 @@ import { Fill } from './Row';
 
 const SLIDE_DISTANCE = 48;
 
-const [OverlayCountContext, useSetOverlayCount] =
-  createRequiredContext<Dispatch<SetStateAction<number>>>('OverlayCountContext');
+/** The ids of the open overlays, bottom first, and their setter. */
+const [OverlayStackContext, useOverlayStack] =
+  createRequiredContext<[string[], Dispatch<SetStateAction<string[]>>]>('OverlayStackContext');
 
 /** Hosts overlays above `children`, and hides `children` from screen readers while one is open. */
 export function OverlayHost({ children }: PropsWithChildren) {
-  const [overlayCount, setOverlayCount] = useState(0);
+  const overlayStack = useState<string[]>([]);
+  const [overlayIds] = overlayStack;
   return (
-    <OverlayCountContext value={setOverlayCount}>
+    <OverlayStackContext value={overlayStack}>
       <Portal.Host>
-        <Fill aria-hidden={overlayCount > 0} collapsable={false}>
+        <Fill aria-hidden={overlayIds.length > 0} collapsable={false}>
           {children}
         </Fill>
       </Portal.Host>
-    </OverlayCountContext>
+    </OverlayStackContext>
   );
+}
+
+/** Keeps the calling overlay on the stack while it is mounted. */
+function useOverlayRegistration(): { isCovered: boolean } {
+  const id = useId();
+  const [overlayIds, setOverlayIds] = useOverlayStack();
+  useEffect(() => {
+    setOverlayIds((ids) => [...ids, id]);
+    return () => setOverlayIds((ids) => ids.filter((otherId) => otherId !== id));
+  }, [id, setOverlayIds]);
+  return { isCovered: overlayIds.slice(0, -1).includes(id) };
 }
 
 interface Props extends PropsWithChildren {
@@ -55,7 +69,7 @@ interface Props extends PropsWithChildren {
 function OverlayContent({ label, position, onClose, style, children }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const setOverlayCount = useSetOverlayCount();
+  const { isCovered } = useOverlayRegistration();
   const progress = useSharedValue(0);
   const { isLocked } = useTapLock(true);
   useAndroidBackButton(onClose);
@@ -63,9 +77,7 @@ function OverlayContent({ label, position, onClose, style, children }: Props) {
   useEffect(() => {
     // withTiming jumps to the end when the system's reduce-motion setting is on.
     progress.set(withTiming(1, { duration: MOTION_DURATION_MS }));
-    setOverlayCount((count) => count + 1);
-    return () => setOverlayCount((count) => count - 1);
-  }, [progress, setOverlayCount]);
+  }, [progress]);
 
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({
@@ -74,7 +86,8 @@ function OverlayContent({ label, position, onClose, style, children }: Props) {
 
   return (
     <Animated.View
-      accessibilityViewIsModal
+      aria-hidden={isCovered}
+      accessibilityViewIsModal={!isCovered}
       onAccessibilityEscape={onClose}
       style={[styles.overlay, { backgroundColor: colors.scrim }, fadeStyle]}
     >

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import type { FieldError } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { describeValidationError } from '../../i18n/describeError';
 import { space } from '../../theme/tokens';
 import { Text } from '../Text';
@@ -13,6 +14,8 @@ export interface FieldFrameProps {
 
 /** Shows a control with its label above it, and its error or hint below. */
 export function FieldFrame({ label, hint, error, children }: PropsWithChildren<FieldFrameProps>) {
+  const errorText = error ? describeValidationError(error.message) : null;
+  useAnnouncement(errorText && `${label}: ${errorText}`);
   return (
     <View style={styles.frame}>
       {/* The control carries the same text as its accessibility label. */}
@@ -22,7 +25,7 @@ export function FieldFrame({ label, hint, error, children }: PropsWithChildren<F
       {children}
       {error && (
         <Text role="alert" aria-live="polite" variant="caption" color="due">
-          {describeValidationError(error.message)}
+          {errorText}
         </Text>
       )}
       {hint && !error ? (
