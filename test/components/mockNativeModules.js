@@ -19,3 +19,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+
+// Importing @react-navigation/stack logs this deprecation once in every test file.
+const logWarning = console.warn;
+jest.spyOn(console, 'warn').mockImplementation((message, ...details) => {
+  if (!/^InteractionManager has been deprecated/.test(message)) logWarning(message, ...details);
+});

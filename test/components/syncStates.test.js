@@ -5,7 +5,7 @@ import * as writes from '../../dev/writeBuilders';
 import { ApiError } from '../../src/api/apiClient';
 import { FakeApi } from '../support/fakeApi';
 import { createMemoryTokenStore } from '../support/memoryStorage';
-import { renderApp } from './renderApp';
+import { advanceSeconds, renderApp } from './renderApp';
 
 const RETRY_MESSAGE = /Sending failed/;
 let api, memberId, sessionId;
@@ -18,12 +18,6 @@ beforeEach(() => {
     writes.buildSession(api.studio.getNow(), { bookMemberIds: [memberId] }),
   );
 });
-
-/** Advances by one second at a time, so that effects can set the next timer in between. */
-async function advanceSeconds(secondCount) {
-  for (let second = 0; second < secondCount; second++)
-    await act(() => jest.advanceTimersByTimeAsync(1000));
-}
 
 function pressText(text) {
   return act(async () => fireEvent.press(screen.getAllByText(text).at(-1)));
