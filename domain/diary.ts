@@ -32,12 +32,17 @@ export function listSessionsStarting(records: RecordReader, { start, end }: Inte
   return sortBy(sessions, ['startsAt', 'title', 'id']);
 }
 
+/** Returns the earliest start of a session that can still be running at `instant`. */
+export function getEarliestOverlappingStart(instant: Instant): Instant {
+  return addMilliseconds(instant, -MAX_DURATION_MIN * MINUTE_MS);
+}
+
 /** Lists the sessions that are not cancelled and run during any part of the interval. */
 export function listSessionsOverlapping(
   records: RecordReader,
   { start, end }: Interval,
 ): Session[] {
-  const earliestStart = addMilliseconds(start, -MAX_DURATION_MIN * MINUTE_MS);
+  const earliestStart = getEarliestOverlappingStart(start);
   return listSessionsStarting(records, { start: earliestStart, end }).filter(
     (session) => session.status !== 'cancelled' && getSessionEnd(session) > start,
   );

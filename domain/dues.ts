@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import type { Instant, Money, Payment } from './records';
 import type { RecordReader } from './store/recordReader';
 
-export interface DueAllocation {
+interface DueAllocation {
   due: Payment;
   amount: Money;
 }

@@ -8,7 +8,7 @@ export const MEMBER_FILTERS = ['active', 'owing', 'lowOnStamps', 'archived'] as 
 export type MemberFilter = (typeof MEMBER_FILTERS)[number];
 
 /** The members of each filter, sorted by name. */
-export type MemberDirectory = Record<MemberFilter, Member[]>;
+type MemberDirectory = Record<MemberFilter, Member[]>;
 
 export function buildDirectory(records: RecordReader, now: Instant): MemberDirectory {
   const members = sortMembersByName(records.list('members'));

@@ -1,9 +1,8 @@
 import orderBy from 'lodash/orderBy';
-import partition from 'lodash/partition';
-import sumBy from 'lodash/sumBy';
 import unionBy from 'lodash/unionBy';
 import type { DeletionPreview, HistoryPage } from './api/members';
-import { isMoneyMethod } from './money';
+import { formatCursor } from './api/paging';
+import { getMoneyTotals } from './insights/moneyTotals';
 import type { Instant, Payment } from './records';
 import type { RecordReader } from './store/recordReader';
 
@@ -14,11 +13,6 @@ export type HistoryEntry =
   | { kind: 'payments'; id: string; at: Instant; payment: Payment }
   /** `id`, `at` and `title` are the session's. */
   | { kind: 'attendance'; id: string; at: Instant; title: string; payment: Payment | null };
-
-/** Orders entries as strings, and serves as the cursor between pages. */
-export function getSortKey({ at, id }: Pick<HistoryEntry, 'at' | 'id'>): string {
-  return `${at}/${id}`;
-}
 
 function listPaymentEntries(records: RecordReader, memberId: string): HistoryEntry[] {
   return records
@@ -45,7 +39,7 @@ export function listHistoryEntries(
   kind: HistoryKind,
 ): HistoryEntry[] {
   const listEntries = kind === 'payments' ? listPaymentEntries : listAttendanceEntries;
-  return orderBy(listEntries(records, memberId), getSortKey, 'desc');
+  return orderBy(listEntries(records, memberId), formatCursor, 'desc');
 }
 
 /** Cached entries older than the last of `pages` are left out, so that the list has no gap. */
@@ -53,12 +47,12 @@ export function combineHistory(
   cachedEntries: readonly HistoryEntry[],
   pages: readonly HistoryPage<HistoryEntry>[],
 ): HistoryEntry[] {
-  const oldestKey = pages.at(-1)?.nextCursor ?? '';
+  const lastCursor = pages.at(-1)?.nextCursor ?? '';
   const pageEntries = pages.flatMap((page) => page.entries);
   const entries = unionBy(cachedEntries, pageEntries, 'id').filter(
-    (entry) => getSortKey(entry) >= oldestKey,
+    (entry) => formatCursor(entry) >= lastCursor,
   );
-  return orderBy(entries, getSortKey, 'desc');
+  return orderBy(entries, formatCursor, 'desc');
 }
 
 export function countAttendedClasses(records: RecordReader, memberId: string): number {
@@ -68,17 +62,14 @@ export function countAttendedClasses(records: RecordReader, memberId: string): n
 /** `records` must hold the member's whole history. */
 export function summarizeHistory(records: RecordReader, memberId: string): DeletionPreview {
   const payments = records.listBy('paymentsByMember', memberId);
-  const [settlements, revenuePayments] = partition(
-    payments.filter((payment) => isMoneyMethod(payment.method)),
-    (payment) => payment.kind === 'settlement',
-  );
+  const { revenue, duesCollected } = getMoneyTotals(payments);
   return {
     attendanceCount: countAttendedClasses(records, memberId),
     paymentCount: payments.length,
     cardCount: records.listBy('cardsByMember', memberId).length,
     bookingCount: records.list('bookings').filter((booking) => booking.memberId === memberId)
       .length,
-    revenue: sumBy(revenuePayments, 'amount'),
-    duesCollected: sumBy(settlements, 'amount'),
+    revenue,
+    duesCollected,
   };
 }

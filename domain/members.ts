@@ -1,7 +1,7 @@
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import type { Member } from './records';
-import { createTextMatcher, normalizeText } from './text';
+import { createTextMatcher, extractDigits, normalizeText } from './text';
 
 export type MemberName = Pick<Member, 'firstName' | 'lastName'>;
 export type MemberIdentity = MemberName & Pick<Member, 'email' | 'phone'>;
@@ -23,6 +23,23 @@ interface MemberKeys {
 const SIGNIFICANT_PHONE_DIGITS = 9;
 const PHONE_QUERY = /^[\s(+]*\d[\d\s().-]*$/;
 
+export function buildNewMember(
+  fields: Pick<Member, 'id' | 'studioId' | 'firstName' | 'createdAt'> & Partial<MemberIdentity>,
+): Member {
+  return {
+    lastName: null,
+    email: null,
+    phone: null,
+    notes: '',
+    assignedTemplateIds: [],
+    archived: false,
+    dueBalance: 0,
+    lastMethod: null,
+    updatedAt: fields.createdAt,
+    ...fields,
+  };
+}
+
 export function getFullName({ firstName, lastName }: MemberName): string {
   return lastName ? `${firstName} ${lastName}` : firstName;
 }
@@ -32,13 +49,9 @@ export function splitFullName(fullName: string): MemberName {
   return { firstName, lastName: otherNames.join(' ') || null };
 }
 
-function extractDigits(text: string | null): string {
-  return text?.replace(/\D/g, '') ?? '';
-}
-
 /** Returns the same key for different notations of one phone number. */
 export function getPhoneKey(phone: string | null): string {
-  return extractDigits(phone).slice(-SIGNIFICANT_PHONE_DIGITS);
+  return extractDigits(phone ?? '').slice(-SIGNIFICANT_PHONE_DIGITS);
 }
 
 /** Returns the first number in the free text `phone`, in the form that a tel: URL takes. */
@@ -60,7 +73,7 @@ function getKeys(member: MemberIdentity): MemberKeys {
       firstName: normalizeText(member.firstName),
       email,
       phone: getPhoneKey(member.phone),
-      searchText: [name, email, extractDigits(member.phone)].join('\n'),
+      searchText: [name, email, extractDigits(member.phone ?? '')].join('\n'),
     };
     keyCache.set(member, keys);
   }

@@ -127,7 +127,7 @@ export interface PaymentEntry {
 
 export interface Payment extends StudioRecord, PaymentEntry, Subject {
   memberId: string;
-  /** Null for sales, settlements and imported debts. */
+  /** Null for sales, settlements, imported debts and payments that a merge detached. */
   attendanceId: string | null;
   kind: 'class' | 'cardSale' | 'settlement';
   settlesPaymentIds: string[];

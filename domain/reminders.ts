@@ -5,7 +5,7 @@ import { addMilliseconds, MINUTE_MS } from './time';
 export const REMINDER_LEAD_MINUTES = [15, 30, 60, 120] as const;
 
 /** iOS keeps at most 64 pending notifications of an app and discards the rest. */
-export const MAX_REMINDER_COUNT = 64;
+const MAX_REMINDER_COUNT = 64;
 
 export interface SessionReminder {
   session: Session;

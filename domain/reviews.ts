@@ -1,6 +1,6 @@
 import { isCoveredBySettlement } from './dues';
-import { getAttendanceId } from './ids';
 import type { PaymentEntry, Review, ReviewKind } from './records';
+import { findClassPayment } from './sessions';
 import type { RecordReader } from './store/recordReader';
 
 const RESTORABLE_KINDS: readonly ReviewKind[] = ['paymentReplaced', 'paymentRefused'];
@@ -15,6 +15,5 @@ export function getRestorableEntry(review: Review): PaymentEntry | undefined {
 export function canRestoreReview(records: RecordReader, review: Review): boolean {
   const { sessionId, memberId } = review;
   if (!sessionId || !memberId || !getRestorableEntry(review)) return false;
-  const attendance = records.get('attendances', getAttendanceId(sessionId, memberId));
-  return !isCoveredBySettlement(records.get('payments', attendance?.paymentId ?? null));
+  return !isCoveredBySettlement(findClassPayment(records, sessionId, memberId));
 }

@@ -1,4 +1,13 @@
-import type { Booking, Instant, Member, Session, SessionStatus } from './records';
+import { getAttendanceId } from './ids';
+import type {
+  Attendance,
+  Booking,
+  Instant,
+  Member,
+  Payment,
+  Session,
+  SessionStatus,
+} from './records';
 import type { RecordReader } from './store/recordReader';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from './time';
 
@@ -27,6 +36,22 @@ export function hasAttendees(records: RecordReader, sessionId: string): boolean 
   return records
     .listBy('attendancesBySession', sessionId)
     .some((attendance) => attendance.attended);
+}
+
+/** Lists the attendances that are attended and have no payment. */
+export function listBlankAttendances(records: RecordReader, sessionId: string): Attendance[] {
+  return records
+    .listBy('attendancesBySession', sessionId)
+    .filter(({ attended, paymentId }) => attended && paymentId === null);
+}
+
+export function findClassPayment(
+  records: RecordReader,
+  sessionId: string,
+  memberId: string,
+): Payment | undefined {
+  const attendance = records.get('attendances', getAttendanceId(sessionId, memberId));
+  return records.get('payments', attendance?.paymentId ?? null);
 }
 
 export function listConfirmedBookings(records: RecordReader, sessionId: string): Booking[] {

@@ -19,3 +19,7 @@ export function createTextMatcher(query: string): (normalizedText: string) => bo
 export function toSingleLine(text: string): string {
   return text.replace(/[\s\0-\x1f\x7f-\x9f]+/g, ' ').trim();
 }
+
+export function extractDigits(text: string): string {
+  return text.replace(/\D/g, '');
+}

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../domain/time';
 import { deleteExpiredCodes } from './auth/codeRepository';
 import { deleteExpiredTokens } from './auth/tokenRepository';
 import type { ServerContext } from './context';
@@ -5,7 +6,6 @@ import type { Server } from './http/server';
 import { purgeDeletedStudios } from './studios/deletionRepository';
 import { deleteOldRevisions } from './sync/revisionRepository';
 import { deleteOldInvitationMails } from './team/invitationMailRepository';
-import { HOUR_MS } from '../domain/time';
 
 export async function pruneExpiredRows({
   db,

@@ -1,19 +1,19 @@
 import { z } from 'zod';
 import type { Instant, Member, Money, Session } from '../records';
-import { localDateSchema } from '../schemas/fields';
+import { createDateRangeSchema } from '../schemas/fields';
 import { addMonths } from '../time';
 
 export const MAX_PERIOD_YEARS = 5;
 
 /** The form passes keys of its validation texts as `messages`, and the server passes sentences. */
 export function createPeriodSchema(messages: { reversed: string; tooLong: string }) {
-  return z
-    .object({ from: localDateSchema, to: localDateSchema })
-    .refine(({ from, to }) => from <= to, { path: ['to'], error: messages.reversed })
-    .refine(({ from, to }) => to < addMonths(from, MAX_PERIOD_YEARS * 12), {
+  return createDateRangeSchema(messages.reversed).refine(
+    ({ from, to }) => to < addMonths(from, MAX_PERIOD_YEARS * 12),
+    {
       path: ['to'],
       error: messages.tooLong,
-    });
+    },
+  );
 }
 
 const rangeTotalsSchema = z.object({

@@ -1,18 +1,13 @@
 import { z } from 'zod';
 import type { Instant, Member, Money, PaymentEntry } from '../records';
-import { idSchema, instantSchema } from '../schemas/fields';
+import { idSchema } from '../schemas/fields';
+import { cursorSchema } from './paging';
 
 export const HISTORY_PAGE_SIZE = 20;
 
-export const memberParamsSchema = z.object({ id: idSchema });
-
 export const historyQuerySchema = z.object({
   /** The `nextCursor` of the previous page. */
-  before: z
-    .string()
-    .transform((cursor) => cursor.split('/'))
-    .pipe(z.tuple([instantSchema, idSchema]))
-    .optional(),
+  before: cursorSchema.optional(),
 });
 
 export const deletionQuerySchema = z.object({
@@ -24,13 +19,12 @@ export const mergeRequestSchema = z
   .object({ keptId: idSchema, mergedId: idSchema })
   .refine(({ keptId, mergedId }) => keptId !== mergedId, 'keptId and mergedId must differ');
 
-export type HistoryCursor = z.output<typeof historyQuerySchema>['before'];
 export type MergeRequest = z.output<typeof mergeRequestSchema>;
 
 export interface HistoryPage<Entry> {
   /** Newest first. */
   entries: Entry[];
-  /** The sort key of the last entry, or null on the last page. */
+  /** The cursor of the last entry, or null on the last page. */
   nextCursor: string | null;
 }
 

@@ -2,17 +2,24 @@ import { z } from 'zod';
 import type { RosterCounts } from '../diary';
 import type { LocalDate, Payment, Session } from '../records';
 import { classTemplateFieldsSchema, MAX_WEEK_COUNT, sessionInputSchema } from '../schemas/classes';
-import { idListSchema, idSchema, localDateSchema, localTimeSchema } from '../schemas/fields';
+import {
+  createDateRangeSchema,
+  idListSchema,
+  idSchema,
+  localDateSchema,
+  localTimeSchema,
+} from '../schemas/fields';
 import { countDaysBetween } from '../time';
 
 const MAX_RANGE_DAYS = 366;
 
-export const scheduleRangeSchema = z
-  .object({ from: localDateSchema, to: localDateSchema })
-  .refine(({ from, to }) => from <= to && countDaysBetween(from, to) < MAX_RANGE_DAYS, {
+export const scheduleRangeSchema = createDateRangeSchema('lastDay').refine(
+  ({ from, to }) => countDaysBetween(from, to) < MAX_RANGE_DAYS,
+  {
     path: ['to'],
     error: 'lastDay',
-  });
+  },
+);
 
 export interface RosterCountsResponse {
   countsBySessionId: Record<string, RosterCounts>;

@@ -1,6 +1,6 @@
 import type { BookingRequest } from '../api/booking';
 import { deriveId } from '../ids';
-import { splitFullName } from '../members';
+import { buildNewMember, splitFullName } from '../members';
 import type { Booking, Instant, Member, RecordLists, Studio } from '../records';
 import { listConfirmedBookings } from '../sessions';
 import type { RecordReader } from '../store/recordReader';
@@ -13,7 +13,7 @@ export const MAX_DAILY_BOOKINGS_PER_EMAIL = 30;
 
 export type BookingRefusal = ClosedReason | 'class_full' | 'too_many_bookings';
 
-export interface BookingContext {
+interface BookingContext {
   /** The session with its roster, and the members and recent bookings with the request's email. */
   records: RecordReader;
   studio: Studio;
@@ -42,20 +42,13 @@ function countRecentBookings({ records, now }: BookingContext, email: string): n
 }
 
 function createMember(context: BookingContext, name: string, email: string): Member {
-  return {
+  return buildNewMember({
     id: deriveId(context.newBookingId, 'member'),
     studioId: context.studio.id,
     ...splitFullName(name),
     email,
-    phone: null,
-    notes: '',
-    assignedTemplateIds: [],
-    archived: false,
-    dueBalance: 0,
-    lastMethod: null,
     createdAt: context.now,
-    updatedAt: context.now,
-  };
+  });
 }
 
 /** The members who have an email, and the places that they or the email hold in a session. */

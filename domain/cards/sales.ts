@@ -1,9 +1,9 @@
 import clamp from 'lodash/clamp';
 import orderBy from 'lodash/orderBy';
 import { isCoveredBySettlement, listOpenDues } from '../dues';
-import { getAttendanceId } from '../ids';
 import type { Instant, Money, Payment, Session, StampCard, StampCardTemplate } from '../records';
 import { MAX_VALID_DAYS } from '../schemas/stampCards';
+import { findClassPayment } from '../sessions';
 import { findLatestCard, getLastValidDate, isCardExpired } from '../stampCards';
 import type { RecordReader } from '../store/recordReader';
 import { countDaysBetween, toLocalDate } from '../time';
@@ -91,8 +91,7 @@ export function getClassStampOffer(
   const session = records.get('sessions', sessionId);
   if (!session || session.status === 'cancelled') return null;
   if (isCardExpired({ expiresAt }, session.startsAt)) return null;
-  const attendance = records.get('attendances', getAttendanceId(sessionId, memberId));
-  const payment = records.get('payments', attendance?.paymentId ?? null);
+  const payment = findClassPayment(records, sessionId, memberId);
   if (payment?.method === 'stamp' || isCoveredBySettlement(payment)) return null;
   return { session, payment, isDefault: payment ? payment.method === 'due' : session.price > 0 };
 }

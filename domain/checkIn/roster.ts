@@ -27,7 +27,7 @@ export interface RosterEntry {
   cards: readonly StampCard[];
 }
 
-export interface RosterMatches {
+interface RosterMatches {
   rosterIds: string[];
   walkInIds: string[];
   /** The matches beyond MAX_WALK_IN_MATCHES. */

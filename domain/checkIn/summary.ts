@@ -1,6 +1,6 @@
 import { getOutstandingAmount } from '../dues';
 import type { Member, Money, PaymentMethod } from '../records';
-import { listAttendedMemberIds, listConfirmedBookings } from '../sessions';
+import { listAttendedMemberIds, listBlankAttendances, listConfirmedBookings } from '../sessions';
 import type { RecordReader } from '../store/recordReader';
 import { listMembersByName } from './roster';
 
@@ -37,10 +37,7 @@ export function getSessionTotals(records: RecordReader, sessionId: string): Sess
 
 /** Lists the attended members whose payment is blank. */
 export function listBlankMembers(records: RecordReader, sessionId: string): Member[] {
-  const memberIds = records
-    .listBy('attendancesBySession', sessionId)
-    .filter(({ attended, paymentId }) => attended && paymentId === null)
-    .map(({ memberId }) => memberId);
+  const memberIds = listBlankAttendances(records, sessionId).map(({ memberId }) => memberId);
   return listMembersByName(records, memberIds);
 }
 

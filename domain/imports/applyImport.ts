@@ -2,6 +2,7 @@ import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 import type { ImportRow } from '../api/imports';
 import type { ChangeSet, Instant } from '../records';
+import { MAX_CARD_STAMPS } from '../schemas/fields';
 import { MAX_NOTES_LENGTH } from '../schemas/member';
 import { getExpiryInstant } from '../stampCards';
 import { RecordDraft } from '../store/recordDraft';
@@ -12,7 +13,6 @@ import { setMember, updateMember } from '../writes/handlers/members';
 import { addPayment } from '../writes/paymentLedger';
 import type { PlannedPerson } from './plan';
 
-const MAX_CARD_STAMPS = 100;
 const CARD_NAME = 'Imported card';
 const DEBT_TITLE = 'Balance brought forward';
 

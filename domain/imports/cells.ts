@@ -32,8 +32,9 @@ export function parseFullName(text: string): MemberName {
 export function parseEmails(text: string): string[] {
   const candidates = text.split(/[\s,;:<>/]+/).filter((word) => word.includes('@'));
   const emails = candidates.flatMap((candidate) => emailSchema.safeParse(candidate).data ?? []);
-  if (emails.length === 0 || emails.length < candidates.length)
+  if (emails.length === 0 || emails.length < candidates.length) {
     throw new CellError('invalid_email', text);
+  }
   return emails;
 }
 
@@ -48,8 +49,9 @@ export function parseStampCount(text: string | undefined): number | null {
   const count = Number(
     /^(\d+)([.,]0{1,2})?( (stamps?|class(es)?|visits?))?( left)?$/i.exec(text)?.[1],
   );
-  if (Number.isNaN(count) || count > MAX_IMPORTED_STAMPS)
+  if (Number.isNaN(count) || count > MAX_IMPORTED_STAMPS) {
     throw new CellError('invalid_stamps', text);
+  }
   return count;
 }
 

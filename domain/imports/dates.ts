@@ -19,7 +19,7 @@ const UNAMBIGUOUS_FORMATS = [
 ];
 
 /** The date under each order of day and month. Both are equal if the order does not matter. */
-export type DateReadings = Record<DateOrder, LocalDate | null>;
+type DateReadings = Record<DateOrder, LocalDate | null>;
 
 /** Reduces "Thu, 25th March 2027 00:00" to "25 Mar 2027", and "03/04/27" to "3 4 27". */
 function normalizeDateText(text: string): string {

@@ -1,14 +1,9 @@
 import groupBy from 'lodash/groupBy';
 import type { ImportProblem, ImportRow } from '../api/imports';
-import { getFullName, type MemberName } from '../members';
+import { getFullName, getPhoneKey, type MemberIdentity } from '../members';
 import type { Member } from '../records';
 import type { RecordReader } from '../store/recordReader';
 import { normalizeText } from '../text';
-
-/** Compared from the end, so that "+44 7700 900101" equals "07700 900101". */
-const PHONE_DIGIT_COUNT = 9;
-
-type Contact = MemberName & Pick<Member, 'email' | 'phone'>;
 
 /** One person in the file. Rows after the first hold further cards or debts. */
 export interface ImportedPerson {
@@ -17,16 +12,13 @@ export interface ImportedPerson {
   member?: Member;
 }
 
-function getNameKey(contact: Contact): string {
+function getNameKey(contact: MemberIdentity): string {
   return `name:${normalizeText(getFullName(contact))}`;
 }
 
 /** Each key includes the name, because relatives share an address or a phone. */
-function getContactKeys(contact: Contact): string[] {
-  const details = [
-    contact.email,
-    contact.phone?.replace(/\D/g, '').slice(-PHONE_DIGIT_COUNT) || contact.phone,
-  ];
+function getContactKeys(contact: MemberIdentity): string[] {
+  const details = [contact.email, getPhoneKey(contact.phone) || contact.phone];
   return details.filter(Boolean).map((detail) => `${getNameKey(contact)}\n${detail}`);
 }
 
@@ -72,7 +64,7 @@ function groupRows(rows: readonly ImportRow[], problems: ImportProblem[]): Impor
 }
 
 /** Applies to a namesake who shares no contact detail: a detail that both have must differ. */
-function hasConflictingDetails(row: Contact, member: Contact): boolean {
+function hasConflictingDetails(row: MemberIdentity, member: MemberIdentity): boolean {
   return Boolean((row.email && member.email) || (row.phone && member.phone));
 }
 
@@ -93,7 +85,7 @@ export function identifyPeople(
   );
   const listMembers = (key: string) => entriesByKey[key]?.map(({ member }) => member) ?? [];
 
-  // Strongest evidence first, so that a weak match cannot take another person's member.
+  // Most specific first, so that a match by name cannot claim a member that another row identifies.
   const strategies: ((row: ImportRow) => Member[])[] = [
     (row) => [records.get('members', row.reference) ?? []].flat(),
     (row) =>

@@ -12,7 +12,7 @@ export interface PlannedPerson extends ImportedPerson {
   addsDebt: boolean;
 }
 
-export interface ImportPlan extends Omit<ImportPreview, 'sheets'> {
+interface ImportPlan extends Omit<ImportPreview, 'sheets'> {
   people: PlannedPerson[];
 }
 

@@ -22,7 +22,7 @@ const contactSchema = memberFieldsSchema.omit({ assignedTemplateIds: true, archi
 /** The non-empty values of a row. Several columns can hold the same field. */
 type RowValues = Partial<Record<ImportField, string[]>>;
 
-export interface ParsedRows {
+interface ParsedRows {
   rows: ImportRow[];
   problems: ImportProblem[];
 }
@@ -106,8 +106,9 @@ export function parseRows(layout: TableLayout, chosenDateOrder: DateOrder | unde
       if (date && !dayFirst && !monthFirst) throw new CellError('invalid_date', dateText);
       if (dayFirst && monthFirst && dayFirst !== monthFirst) {
         const readings = { dayFirst, monthFirst };
-        if (!dateOrder)
+        if (!dateOrder) {
           problems.push({ rowNumber, code: 'ambiguous_date', value: dateText, readings });
+        }
         rows.push({ rowNumber, ...row, expiresOn: dateOrder ? readings[dateOrder] : null });
       } else {
         rows.push({ rowNumber, ...row, expiresOn: dayFirst ?? monthFirst });

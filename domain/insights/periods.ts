@@ -19,7 +19,7 @@ const ADD_UNITS: Record<TrendUnit, (date: LocalDate, count: number) => LocalDate
   month: addMonths,
 };
 
-export interface Comparison {
+interface Comparison {
   isRunning: boolean;
   /** The period, ending today if it is running. */
   elapsed: DateRange;

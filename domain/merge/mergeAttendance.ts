@@ -28,9 +28,9 @@ function rankPayments({ draft }: WriteContext, attendances: readonly Attendance[
 
 /** Cash and card stay in the reports without an attendance. A stamp is refunded; a due is dropped. */
 function detachPayment(context: WriteContext, payment: Payment): void {
-  if (isMoneyMethod(payment.method))
+  if (isMoneyMethod(payment.method)) {
     context.draft.patch('payments', payment.id, { attendanceId: null });
-  else updateLedger(context, payment, undefined);
+  } else updateLedger(context, payment, undefined);
 }
 
 /**

@@ -14,11 +14,13 @@ function reassignRecords({ draft }: WriteContext, { keptId, mergedId }: MergeReq
   const getNewAttendanceId = ({ attendanceId, sessionId }: Payment | StampEvent) =>
     attendanceId !== null && sessionId !== null ? getAttendanceId(sessionId, keptId) : null;
 
-  for (const payment of draft.listBy('paymentsByMember', mergedId))
+  for (const payment of draft.listBy('paymentsByMember', mergedId)) {
     draft.patch('payments', payment.id, { attendanceId: getNewAttendanceId(payment) });
+  }
   for (const card of draft.listBy('cardsByMember', mergedId)) {
-    for (const event of draft.listBy('eventsByCard', card.id))
+    for (const event of draft.listBy('eventsByCard', card.id)) {
       draft.patch('stampEvents', event.id, { attendanceId: getNewAttendanceId(event) });
+    }
   }
   for (const collection of ['bookings', 'payments', 'stampCards', 'reviews'] as const) {
     for (const record of draft.list(collection)) {

@@ -1,5 +1,6 @@
 import type { ClientImpact } from '../api/schedule';
 import { listNotices } from '../booking/notices';
+import { isMoneyMethod } from '../money';
 import type { ChangeSet, Instant } from '../records';
 import { RecordDraft } from '../store/recordDraft';
 import type { RecordStore } from '../store/recordStore';
@@ -24,7 +25,7 @@ export function getClientImpact(
   const notices = listNotices(records, predictSessionChanges(records, sessionRequests), now);
   const payments = sessionRequests
     .flatMap((request) => records.listBy('paymentsBySession', request.docId))
-    .filter(({ method }) => method === 'cash' || method === 'card')
+    .filter(({ method }) => isMoneyMethod(method))
     .map(({ id, amount }) => ({ id, amount }));
   return { notifiedCount: new Set(notices.map(({ booking }) => booking.memberId)).size, payments };
 }

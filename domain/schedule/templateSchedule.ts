@@ -26,7 +26,7 @@ import {
 
 const DEFAULT_START_TIME = '18:00';
 
-export type ScheduleEnd = 'past' | 'thisWeek' | 'nextWeek' | 'later';
+type ScheduleEnd = 'past' | 'thisWeek' | 'nextWeek' | 'later';
 
 export function pickClassDetails(source: ClassDetails): ClassDetails {
   const { title, durationMin, capacity, price, colour, location } = source;

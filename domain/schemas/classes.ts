@@ -69,7 +69,7 @@ export const sessionInputSchema = classDetailsSchema.extend({
 
 export type SessionInput = z.output<typeof sessionInputSchema>;
 
-export const sessionFieldsSchema = classDetailsSchema.extend({
+const sessionFieldsSchema = classDetailsSchema.extend({
   startsAt: instantSchema,
   published: z.boolean(),
 });

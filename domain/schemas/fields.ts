@@ -40,6 +40,14 @@ export const instantSchema = z.iso
   .overwrite((text) => toInstant(Date.parse(text)));
 
 export const localDateSchema = z.iso.date('date').refine(isSupportedYear, 'date');
+
+/** `error` is reported on `to` if it is earlier than `from`. */
+export function createDateRangeSchema(error: string) {
+  return z
+    .object({ from: localDateSchema, to: localDateSchema })
+    .refine(({ from, to }) => from <= to, { path: ['to'], error });
+}
+
 export const localTimeSchema = z.string('time').regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'time');
 export const timeZoneSchema = z
   .string('timeZone')
@@ -47,7 +55,8 @@ export const timeZoneSchema = z
   .refine(isTimeZone, 'timeZone');
 export const currencySchema = z.string('currency').regex(/^[A-Z]{3}$/, 'currency');
 export const amountSchema = createIntegerSchema(0, MAX_AMOUNT, 'amount');
-export const stampCountSchema = createIntegerSchema(1, 100, 'stamps');
+export const MAX_CARD_STAMPS = 100;
+export const stampCountSchema = createIntegerSchema(1, MAX_CARD_STAMPS, 'stamps');
 export const nameSchema = createTextSchema(1, 60, 'name');
 
 export const emailSchema = z

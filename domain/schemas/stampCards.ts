@@ -8,6 +8,7 @@ import {
   idSchema,
   instantSchema,
   localDateSchema,
+  MAX_CARD_STAMPS,
   nameSchema,
   stampCountSchema,
 } from './fields';
@@ -27,13 +28,13 @@ export const stampCardTemplateSetSchema = stampCardTemplateFieldsSchema.partial(
 });
 export const stampCardTemplateUpdateSchema = stampCardTemplateFieldsSchema.partial();
 
-const deltaSchema = createIntegerSchema(-100, 100, 'delta');
+const deltaSchema = createIntegerSchema(-MAX_CARD_STAMPS, MAX_CARD_STAMPS, 'delta');
 export const reasonSchema = createTextSchema(1, 200, 'reason');
 
 export const SALE_METHODS = ['cash', 'card', 'free', 'due'] as const;
 export type SaleMethod = (typeof SALE_METHODS)[number];
 
-const remainingSchema = createIntegerSchema(0, 100, 'remaining');
+const remainingSchema = createIntegerSchema(0, MAX_CARD_STAMPS, 'remaining');
 const remainingWithinTotal = z.refine<{ remaining: number; total: number }>(
   (card) => card.remaining <= card.total,
   { path: ['remaining'], error: 'remaining' },

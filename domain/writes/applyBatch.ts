@@ -21,7 +21,7 @@ interface BatchOptions {
 }
 
 /** Shifts `queuedAt` by the offset between the phone's clock and the server's. */
-export function correctQueuedAt(queuedAt: Instant, sentAt: Instant, now: Instant): Instant {
+function correctQueuedAt(queuedAt: Instant, sentAt: Instant, now: Instant): Instant {
   const clockOffsetMs = Date.parse(now) - Date.parse(sentAt);
   return toInstant(clamp(Date.parse(queuedAt) + clockOffsetMs, 0, Date.parse(now)));
 }
@@ -51,8 +51,9 @@ export function applyBatch(
     const outcome = applyWrite(draft, write, context);
     if (outcome.ok) {
       draft.addChanges(outcome.changeSet);
-      for (const deletedId of Object.values(outcome.changeSet.deleted).flat())
+      for (const deletedId of Object.values(outcome.changeSet.deleted).flat()) {
         deletedIds.add(deletedId);
+      }
       clearRefusedPayment(context, write);
       newResults.set(id, { id, status: 200 });
     } else {

@@ -13,9 +13,9 @@ import {
   updateClassTemplate,
 } from './handlers/classTemplates';
 import { deleteMember, setMember, updateMember } from './handlers/members';
+import { addSettlement, voidPayment } from './handlers/payments';
 import { resolveReview } from './handlers/reviews';
 import { deleteSession, setSession, updateSession } from './handlers/sessions';
-import { addSettlement, voidSettlement } from './handlers/settlements';
 import {
   deleteStampCardTemplate,
   setStampCardTemplate,
@@ -27,7 +27,7 @@ import { validateWrite } from './validateWrite';
 import type { Payload, PendingWrite, ValidWrite, WriteType } from './write';
 
 export type WriteOutcome = { ok: true; changeSet: ChangeSet } | { ok: false; code: RefusalCode };
-export type WriteOptions = Omit<WriteContext, 'draft' | 'writeId'>;
+type WriteOptions = Omit<WriteContext, 'draft' | 'writeId'>;
 
 const HANDLERS: {
   [T in WriteType]: (context: WriteContext, docId: string, payload: Payload<T>) => void;
@@ -46,7 +46,7 @@ const HANDLERS: {
   'bookings.set': bookMember,
   'bookings.update': cancelBooking,
   'payments.set': addSettlement,
-  'payments.delete': voidSettlement,
+  'payments.delete': voidPayment,
   'stampCardTemplates.set': setStampCardTemplate,
   'stampCardTemplates.update': updateStampCardTemplate,
   'stampCardTemplates.delete': deleteStampCardTemplate,

@@ -7,7 +7,7 @@ import type { Server } from '../http/server';
 import { findAccountByToken } from './tokenRepository';
 
 /** "user" is anyone signed in; "staff" is an active owner or assistant of a studio. */
-export type Access = 'public' | 'user' | 'staff' | 'owner';
+type Access = 'public' | 'user' | 'staff' | 'owner';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -28,8 +28,9 @@ export function getBearerToken(request: FastifyRequest): string {
 }
 
 export function getAccount(request: FastifyRequest): Account {
-  if (!request.account)
+  if (!request.account) {
     throw new HttpError(401, 'unauthorized', 'The bearer token is missing, unknown or expired.');
+  }
   return request.account;
 }
 

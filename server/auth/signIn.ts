@@ -1,6 +1,7 @@
 import type { SignInResponse } from '../../domain/api/account';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
+import { sendMailNow } from '../mail/sendMailNow';
 import { resolveMembership } from '../team/joinStudio';
 import {
   CODE_LIFETIME_MINUTES,
@@ -11,7 +12,6 @@ import {
   saveCode,
 } from './codeRepository';
 import { createSignInCode } from './secrets';
-import { sendMailNow } from './sendMailNow';
 import { issueToken } from './tokenRepository';
 import { upsertUser } from './userRepository';
 

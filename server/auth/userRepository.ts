@@ -42,6 +42,7 @@ export async function lockMembership(trx: Database, userId: string): Promise<Mem
 }
 
 export async function lockUserWithoutStudio(trx: Database, userId: string): Promise<void> {
-  if (await lockMembership(trx, userId))
+  if (await lockMembership(trx, userId)) {
     throw new HttpError(409, 'has_studio', 'The account already belongs to a studio.');
+  }
 }

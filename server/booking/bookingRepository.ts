@@ -11,7 +11,7 @@ export interface BookingKey {
   bookingId: string;
 }
 
-export interface BookingDetails {
+interface BookingDetails {
   studio: Studio;
   session: Session;
   booking: Booking;

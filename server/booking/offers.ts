@@ -17,7 +17,7 @@ export interface Offer {
   closedReason: ClosedReason | null;
 }
 
-export interface OfferPage {
+interface OfferPage {
   offers: Offer[];
   nextPage: number | null;
 }

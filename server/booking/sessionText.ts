@@ -5,7 +5,7 @@ import type { Studio } from '../../domain/records';
 import { toSingleLine } from '../../domain/text';
 import { formatLocalDate, toWallTime } from '../../domain/time';
 
-export interface SessionText {
+interface SessionText {
   title: string;
   colour: string;
   /** "Thursday 14 January" */

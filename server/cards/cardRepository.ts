@@ -12,12 +12,7 @@ import type { Instant, RecordLists, StampCard } from '../../domain/records';
 import { sortCardsByLatestPurchase } from '../../domain/stampCards';
 import type { Database } from '../db/database';
 import { ALL_ROWS, loadRecords, matchAny, type Condition } from '../db/loadRecords';
-
-/** `rows` holds one row more than a page if another page follows. */
-function splitPage<Row extends { id: string }>(rows: Row[]): [page: Row[], next: string | null] {
-  const page = rows.slice(0, CARD_PAGE_SIZE);
-  return [page, rows.length > CARD_PAGE_SIZE ? (page.at(-1)?.id ?? null) : null];
-}
+import { splitPage } from '../paging';
 
 /** Loads a card, its sale and the page of events that ends at `lastSequence` (default: latest). */
 export function loadCardRecords(
@@ -55,7 +50,11 @@ export async function listFinishedCards(
       and ${after ? afterCursor : ALL_ROWS}
     order by purchased_at desc, id desc limit ${CARD_PAGE_SIZE + 1})`;
   const { stampCards } = await loadRecords(db, studioId, [['stampCards', inPage]]);
-  const [cards, next] = splitPage(sortCardsByLatestPurchase(stampCards ?? []));
+  const [cards, next] = splitPage(
+    sortCardsByLatestPurchase(stampCards ?? []),
+    CARD_PAGE_SIZE,
+    ({ id }) => id,
+  );
   return { cards, next };
 }
 
@@ -72,7 +71,7 @@ export async function listActivity(
     where studio_id = ${studioId} and at < ${before} and ${after ? afterCursor : ALL_ROWS}
     order by at desc, sequence desc, id desc limit ${CARD_PAGE_SIZE + 1})`;
   const { stampEvents = [] } = await loadRecords(db, studioId, [['stampEvents', inPage]]);
-  const [events, next] = splitPage(sortEventsByLatest(stampEvents));
+  const [events, next] = splitPage(sortEventsByLatest(stampEvents), CARD_PAGE_SIZE, ({ id }) => id);
   const cardIds = events.map((event) => event.stampCardId);
   const { stampCards = [] } = await loadRecords(db, studioId, [
     ['stampCards', matchAny('id', cardIds)],

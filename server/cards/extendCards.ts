@@ -11,9 +11,9 @@ import { getStartOfDay } from '../../domain/time';
 import type { Author } from '../../domain/writes/context';
 import type { WriteRequest } from '../../domain/writes/write';
 import type { ServerContext } from '../context';
+import type { StudioRead } from '../studios/readStudio';
 import { changeStudio } from '../sync/changeStudio';
 import { executeWrites } from '../sync/push';
-import { getStudioTimeZone } from '../sync/snapshotRepository';
 import { loadWriteLog, saveWriteResults } from '../sync/writeLogRepository';
 import { countCardsExpiringAfter, listCardsExpiringAfter } from './cardRepository';
 
@@ -29,14 +29,13 @@ function getExpiryCutoff(
 }
 
 export async function previewExtension(
-  { db, getNow }: ServerContext,
-  studioId: string,
+  { trx, studio, now }: StudioRead,
   { expiredSince }: ExtensionQuery,
 ): Promise<ExtensionPreview> {
-  const cutoff = getExpiryCutoff(expiredSince, getNow(), await getStudioTimeZone(db, studioId));
+  const cutoff = getExpiryCutoff(expiredSince, now, studio.timeZone);
   return {
-    cardCount: await countCardsExpiringAfter(db, studioId, cutoff),
-    cards: await listCardsExpiringAfter(db, studioId, cutoff, CARD_PAGE_SIZE),
+    cardCount: await countCardsExpiringAfter(trx, studio.id, cutoff),
+    cards: await listCardsExpiringAfter(trx, studio.id, cutoff, CARD_PAGE_SIZE),
   };
 }
 

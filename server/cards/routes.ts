@@ -7,11 +7,12 @@ import {
 } from '../../domain/api/cards';
 import type { RecordsResponse } from '../../domain/api/sync';
 import { filterReadableRecords } from '../../domain/permissions';
-import { idSchema } from '../../domain/schemas/fields';
 import { RefusalError } from '../../domain/writes/refusal';
 import { getAuthor } from '../auth/access';
 import type { ServerContext } from '../context';
+import { idParamsSchema } from '../http/params';
 import type { Server } from '../http/server';
+import { readStudio } from '../studios/readStudio';
 import { listActivity, listFinishedCards, loadCardRecords } from './cardRepository';
 import { extendCards, previewExtension } from './extendCards';
 
@@ -24,7 +25,7 @@ export function registerCardRoutes(server: Server, context: ServerContext): void
       config: { access: 'staff' },
       schema: {
         summary: 'Get one stamp card with its sale and a page of its events.',
-        params: z.object({ id: idSchema }),
+        params: idParamsSchema,
         querystring: z.object({
           lastSequence: z.coerce.number().pipe(z.int32().min(1)).optional(),
         }),
@@ -76,7 +77,10 @@ export function registerCardRoutes(server: Server, context: ServerContext): void
         querystring: extensionQuerySchema,
       },
     },
-    (request) => previewExtension(context, getAuthor(request).studioId, request.query),
+    (request) =>
+      readStudio(context, getAuthor(request).studioId, (read) =>
+        previewExtension(read, request.query),
+      ),
   );
 
   server.post(

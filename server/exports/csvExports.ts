@@ -7,19 +7,13 @@ import { toWallTime, type DateRange } from '../../domain/time';
 import { ALL_ROWS } from '../db/loadRecords';
 import { matchDateRange } from '../sync/snapshotRepository';
 import { generateCsv } from './csv';
+import type { ExportContext } from './exportContext';
 import {
   selectAttendanceRows,
   selectCardRows,
   selectMemberRows,
   selectPaymentRows,
 } from './exportRepository';
-import type { ReadPages } from './streamQueries';
-
-export interface ExportContext {
-  readPages: ReadPages;
-  studio: Studio;
-  now: Instant;
-}
 
 const KIND_LABELS = { class: 'Class', cardSale: 'Card sale', settlement: 'Dues collected' };
 const SOURCE_LABELS = { roster: 'Roster', walkin: 'Walk-in', online: 'Booked' };

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { COLLECTIONS, type Collection } from '../../domain/records';
 import { ALL_ROWS, type Condition } from '../db/loadRecords';
-import type { ExportContext } from './csvExports';
+import type { ExportContext } from './exportContext';
 import { selectRecordJson } from './exportRepository';
 
 const EXPORT_FORMAT_VERSION = 1;

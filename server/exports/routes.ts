@@ -1,18 +1,20 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { idSchema, localDateSchema } from '../../domain/schemas/fields';
-import { createNoStudioError, getAuthor } from '../auth/access';
+import { localDateSchema } from '../../domain/schemas/fields';
+import { getAuthor } from '../auth/access';
 import type { ServerContext } from '../context';
-import { ALL_ROWS, loadRecords, matchAny } from '../db/loadRecords';
+import { loadRecords, matchAny } from '../db/loadRecords';
 import { HttpError } from '../http/errors';
+import { idParamsSchema } from '../http/params';
 import type { Server } from '../http/server';
+import { loadStudio } from '../studios/readStudio';
 import {
   generateAttendanceCsv,
   generateCardsCsv,
   generateMembersCsv,
   generatePaymentsCsv,
-  type ExportContext,
 } from './csvExports';
+import type { ExportContext } from './exportContext';
 import { generateMemberJson, generateStudioJson } from './jsonExports';
 import { streamQueries } from './streamQueries';
 
@@ -47,9 +49,7 @@ export function registerExportRoutes(server: Server, { db, getNow }: ServerConte
     contentType: string,
     generateText: (context: ExportContext) => AsyncGenerator<string>,
   ) {
-    const studio = (await loadRecords(db, getAuthor(request).studioId, [['studios', ALL_ROWS]]))
-      .studios?.[0];
-    if (!studio) throw createNoStudioError();
+    const studio = await loadStudio(db, getAuthor(request).studioId);
     if (activeCount >= MAX_CONCURRENT_EXPORTS) {
       throw new HttpError(
         429,
@@ -95,7 +95,7 @@ export function registerExportRoutes(server: Server, { db, getNow }: ServerConte
       config,
       schema: {
         summary: "Export one member's records as JSON.",
-        params: z.object({ id: idSchema }),
+        params: idParamsSchema,
       },
     },
     async (request, reply) => {
@@ -103,8 +103,9 @@ export function registerExportRoutes(server: Server, { db, getNow }: ServerConte
       const { members } = await loadRecords(db, getAuthor(request).studioId, [
         ['members', matchAny('id', [memberId])],
       ]);
-      if (!members?.length)
+      if (!members?.length) {
         throw new HttpError(404, 'member_deleted', 'The studio has no member with this id.');
+      }
       return sendExport(request, reply, JSON_TYPE, (context) =>
         generateMemberJson(context, memberId),
       );

@@ -22,8 +22,9 @@ export function streamQueries(
       await sql`declare export_cursor no scroll cursor for ${query}`.execute(trx);
       const fetchPage = () =>
         sql<Row>`fetch ${sql.lit(PAGE_ROW_COUNT)} from export_cursor`.execute(trx);
-      for (let page = await fetchPage(); page.rows.length > 0; page = await fetchPage())
+      for (let page = await fetchPage(); page.rows.length > 0; page = await fetchPage()) {
         yield page.rows;
+      }
       await sql`close export_cursor`.execute(trx);
     }
 

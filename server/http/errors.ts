@@ -18,13 +18,16 @@ const CLIENT_ERROR_CODES: Record<number, string> = { 413: 'too_large', 429: 'rat
 
 export function toHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
-  if (error instanceof RefusalError)
+  if (error instanceof RefusalError) {
     return new HttpError(REFUSAL_STATUSES[error.code], error.code, error.message);
+  }
   const status = error.statusCode ?? 500;
-  if (status < 500)
+  if (status < 500) {
     return new HttpError(status, CLIENT_ERROR_CODES[status] ?? 'invalid', error.message);
-  if (isConnectionError(error))
+  }
+  if (isConnectionError(error)) {
     return new HttpError(503, 'database_unavailable', 'The database is unreachable.');
+  }
   return new HttpError(500, 'internal', 'The request failed on the server.');
 }
 

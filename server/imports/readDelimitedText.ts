@@ -14,7 +14,7 @@ Object.assign(globalThis, { TextDecoder });
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 50_000;
 
-/** Papa's own guess fails on title rows and decimal commas, so known headings decide first. */
+/** Papa's delimiter detection fails on title rows and decimal commas, so known headings decide first. */
 function chooseDelimiter(text: string): string | undefined {
   return maxBy(DELIMITERS, (delimiter) => {
     const { data } = Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {
@@ -22,8 +22,8 @@ function chooseDelimiter(text: string): string | undefined {
       skipEmptyLines: 'greedy',
     });
     const sample = data.slice(0, HEADER_SEARCH_ROW_COUNT);
-    const splitShare = sample.filter((cells) => cells.length > 1).length / (sample.length + 1);
-    return (max(sample.map(countHeadings)) ?? 0) + splitShare;
+    const splitRowRatio = sample.filter((cells) => cells.length > 1).length / (sample.length + 1);
+    return (max(sample.map(countHeadings)) ?? 0) + splitRowRatio;
   });
 }
 
@@ -38,12 +38,13 @@ export function readDelimitedText(bytes: Uint8Array): Table {
     step: ({ data, errors }) => {
       rowNumber += 1;
       // An unclosed quote would silently merge all following rows into one cell.
-      if (errors.length > 0)
+      if (errors.length > 0) {
         throw new HttpError(
           422,
           'unclosed_quote',
           `Row ${rowNumber} has an unclosed quotation mark.`,
         );
+      }
       appendRow(rows, rowNumber, data);
     },
   });

@@ -23,7 +23,8 @@ export async function readTable(
   if (!table) throw new HttpError(422, 'empty_file', 'The file has no rows.');
 
   const headerRowNumber = findHeaderRow(table.rows)?.rowNumber ?? 0;
-  if (table.rows.filter(({ rowNumber }) => rowNumber > headerRowNumber).length > MAX_IMPORT_ROWS)
+  if (table.rows.filter(({ rowNumber }) => rowNumber > headerRowNumber).length > MAX_IMPORT_ROWS) {
     throw createRowLimitError();
+  }
   return { table, sheets: tables.map(({ name }) => name) };
 }

@@ -13,7 +13,7 @@ function getColumnNumber(letters: string): number {
   return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
 }
 
-/** The reader allocates a full grid, so one far-off cell in a tiny file could exhaust memory. */
+/** The reader allocates a full grid, so one cell with a large row or column index could exhaust memory. */
 function assertGridSize(sheetXml: string): void {
   let rowCount = 1;
   let columnCount = 1;
@@ -31,12 +31,13 @@ function unpackXmlFiles(bytes: Uint8Array): Record<string, string> {
   const files = unzipSync(bytes, {
     filter: ({ name, originalSize }) => {
       unpackedBytes += originalSize;
-      if (unpackedBytes > MAX_UNPACKED_BYTES)
+      if (unpackedBytes > MAX_UNPACKED_BYTES) {
         throw new HttpError(
           413,
           'file_too_large',
           `The workbook unpacks to more than ${MAX_UNPACKED_BYTES} bytes.`,
         );
+      }
       return /\.(xml|rels)$/.test(name);
     },
   });

@@ -15,7 +15,7 @@ export function createUnreadableError(): HttpError {
   return new HttpError(422, 'unreadable_file', 'The file is not readable as CSV, TSV or xlsx.');
 }
 
-/** Appends the row unless it is empty. Throws as soon as the table is clearly over the limits. */
+/** Appends the row unless it is empty. Throws once `rows` exceeds the row or column limit. */
 export function appendRow(rows: TableRow[], rowNumber: number, rawCells: readonly string[]): void {
   if (!rawCells.some(Boolean)) return;
   if (rawCells.slice(MAX_IMPORT_COLUMNS).some(Boolean)) throw createRowLimitError();

@@ -25,6 +25,7 @@ import {
   toWallTime,
   type DateRange,
 } from '../../domain/time';
+import type { StudioRead } from '../studios/readStudio';
 import {
   sumAttendance,
   sumDebts,
@@ -34,7 +35,6 @@ import {
   type PaymentTotals,
   type StartTotals,
 } from './reportRepository';
-import type { ReportScope } from './reportScope';
 
 interface PeriodTotals extends AttendanceTotals {
   range: DateRange;
@@ -44,13 +44,13 @@ interface PeriodTotals extends AttendanceTotals {
 
 /** An early check-in to a session after the last of `buckets` counts in that bucket. */
 async function loadPeriod(
-  scope: ReportScope,
+  read: StudioRead,
   range: DateRange,
   buckets: DateRange[],
 ): Promise<PeriodTotals> {
-  const bucketStarts = buckets.map(({ from }) => getStartOfDay(from, scope.timeZone));
-  const attendance = await sumAttendance(scope, range, bucketStarts);
-  const payments = await sumPayments(scope, range, bucketStarts);
+  const bucketStarts = buckets.map(({ from }) => getStartOfDay(from, read.studio.timeZone));
+  const attendance = await sumAttendance(read, range, bucketStarts);
+  const payments = await sumPayments(read, range, bucketStarts);
   return { range, buckets, payments, ...attendance };
 }
 
@@ -118,13 +118,14 @@ function compareClasses(current: ClassTotals[], previous: ClassTotals[]): ClassF
   return orderBy(classes, ['averageFill', 'title', 'key'], ['desc']);
 }
 
-export async function buildReport(scope: ReportScope, range: DateRange): Promise<InsightsReport> {
-  const { now, timeZone } = scope;
+export async function buildReport(read: StudioRead, range: DateRange): Promise<InsightsReport> {
+  const { now } = read;
+  const { timeZone } = read.studio;
   const comparison = getComparison(range, toLocalDate(now, timeZone));
   const trendUnit = getTrendUnit(comparison.elapsed);
-  const current = await loadPeriod(scope, range, splitRange(comparison.elapsed, trendUnit));
+  const current = await loadPeriod(read, range, splitRange(comparison.elapsed, trendUnit));
   const previous = await loadPeriod(
-    scope,
+    read,
     comparison.previous,
     splitRange(comparison.previous, trendUnit),
   );
@@ -134,7 +135,7 @@ export async function buildReport(scope: ReportScope, range: DateRange): Promise
     trendUnit,
     current: buildPeriodFigures(current),
     previous: buildPeriodFigures(previous),
-    owed: await sumDebts(scope),
+    owed: await sumDebts(read),
     busiestTimes: listBusiestTimes(current.starts, timeZone),
     classes: compareClasses(current.classes, previous.classes),
   };

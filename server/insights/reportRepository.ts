@@ -3,8 +3,10 @@ import type { ClassFigures, InsightsReport } from '../../domain/api/insights';
 import type { PaymentAmount } from '../../domain/insights/moneyTotals';
 import type { Instant } from '../../domain/records';
 import type { DateRange } from '../../domain/time';
+import type { Database } from '../db/database';
+import type { StudioRead } from '../studios/readStudio';
 import { matchDateRange } from '../sync/snapshotRepository';
-import { ATTENDED_MEMBER_IDS, matchHeldSessions, type ReportScope } from './reportScope';
+import { ATTENDED_MEMBER_IDS, matchHeldSessions } from './heldSessions';
 
 export interface ClassTotals extends Omit<ClassFigures, 'averageFill' | 'previousAverageFill'> {
   capacity: number;
@@ -29,13 +31,18 @@ export interface PaymentTotals extends PaymentAmount {
   attendanceCount: number;
 }
 
+/** The planner overestimates the per-session subqueries and would spend time compiling them. */
+export async function disableJit(trx: Database): Promise<void> {
+  await sql`set local jit = off`.execute(trx);
+}
+
 // Buckets arrive as instants because PostgreSQL can lack a zone name that Intl accepts.
 function selectBucketIndex(column: string, bucketStarts: readonly Instant[]) {
   return sql`width_bucket(${sql.ref(column)}, ${bucketStarts}::timestamptz[]) - 1`;
 }
 
 export async function sumAttendance(
-  scope: ReportScope,
+  read: StudioRead,
   range: DateRange,
   bucketStarts: readonly Instant[],
 ): Promise<AttendanceTotals> {
@@ -43,7 +50,7 @@ export async function sumAttendance(
     with held as materialized (
       select id, template_id, title, colour, starts_at, capacity,
         array(${ATTENDED_MEMBER_IDS}) as member_ids
-      from sessions where ${matchHeldSessions(scope, range)}
+      from sessions where ${matchHeldSessions(read, range)}
     ), attendees as (
       select distinct unnest(member_ids) from held
     ), classes as (
@@ -62,14 +69,14 @@ export async function sumAttendance(
     )
     select (select count(*) from attendees) as member_count,
       (select coalesce(json_agg(classes), '[]') from classes) as classes,
-      (select coalesce(json_agg(starts), '[]') from starts) as starts`.execute(scope.trx);
+      (select coalesce(json_agg(starts), '[]') from starts) as starts`.execute(read.trx);
   const [totals] = rows;
   if (!totals) throw new Error('The attendance aggregate returned no row');
   return totals;
 }
 
 export async function sumPayments(
-  { trx, studioId, timeZone }: ReportScope,
+  { trx, studio }: StudioRead,
   range: DateRange,
   bucketStarts: readonly Instant[],
 ): Promise<PaymentTotals[]> {
@@ -77,19 +84,19 @@ export async function sumPayments(
     select ${selectBucketIndex('created_at', bucketStarts)} as bucket_index, kind, method,
       sum(amount) as amount, count(attendance_id) as attendance_count
     from payments
-    where studio_id = ${studioId} and ${matchDateRange('created_at', range, timeZone)}
+    where studio_id = ${studio.id} and ${matchDateRange('created_at', range, studio.timeZone)}
     group by bucket_index, kind, method`.execute(trx);
   return rows;
 }
 
-export function sumDebts({ trx, studioId }: ReportScope): Promise<InsightsReport['owed']> {
+export function sumDebts({ trx, studio }: StudioRead): Promise<InsightsReport['owed']> {
   return trx
     .selectFrom('members')
     .select([
       sql<number>`coalesce(sum(due_balance), 0)`.as('amount'),
       sql<number>`count(*)`.as('memberCount'),
     ])
-    .where('studioId', '=', studioId)
+    .where('studioId', '=', studio.id)
     .where('dueBalance', '>', 0)
     .executeTakeFirstOrThrow();
 }

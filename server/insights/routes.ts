@@ -5,35 +5,36 @@ import {
   MAX_PERIOD_YEARS,
   type LapsedMembersResponse,
 } from '../../domain/api/insights';
+import { cursorSchema } from '../../domain/api/paging';
 import type { RecordsResponse } from '../../domain/api/sync';
 import { localDateSchema } from '../../domain/schemas/fields';
 import { getAuthor } from '../auth/access';
 import type { ServerContext } from '../context';
-import { readConsistently } from '../db/database';
 import { loadRecords } from '../db/loadRecords';
 import type { Server } from '../http/server';
+import { readStudio, type StudioRead } from '../studios/readStudio';
 import { matchDateRange } from '../sync/snapshotRepository';
-import { historyCursorSchema, loadHistoryPage } from './classHistoryRepository';
+import { loadClassHistoryPage } from './classHistoryRepository';
 import { listLapsedMembers } from './lapsedMemberRepository';
 import { buildReport } from './report';
-import { createReportScope, type ReportScope } from './reportScope';
+import { disableJit } from './reportRepository';
 
 const periodSchema = createPeriodSchema({
   reversed: 'must not be earlier than from',
   tooLong: `must be less than ${MAX_PERIOD_YEARS} years after from`,
 });
 
-export function registerInsightsRoutes(server: Server, { db, getNow }: ServerContext): void {
+export function registerInsightsRoutes(server: Server, context: ServerContext): void {
   const config = { access: 'owner' } as const;
 
-  function readStudio<T>(
+  function readReport<T>(
     request: FastifyRequest,
-    read: (scope: ReportScope) => Promise<T>,
+    run: (read: StudioRead) => Promise<T>,
   ): Promise<T> {
-    const { studioId } = getAuthor(request);
-    return readConsistently(db, async (trx) =>
-      read(await createReportScope(trx, studioId, getNow())),
-    );
+    return readStudio(context, getAuthor(request).studioId, async (read) => {
+      await disableJit(read.trx);
+      return run(read);
+    });
   }
 
   server.get(
@@ -45,7 +46,7 @@ export function registerInsightsRoutes(server: Server, { db, getNow }: ServerCon
         querystring: periodSchema,
       },
     },
-    (request) => readStudio(request, (scope) => buildReport(scope, request.query)),
+    (request) => readReport(request, (read) => buildReport(read, request.query)),
   );
 
   server.get(
@@ -54,12 +55,12 @@ export function registerInsightsRoutes(server: Server, { db, getNow }: ServerCon
       config,
       schema: {
         summary: 'Get a page of the sessions held in a period, with attendance and takings.',
-        querystring: periodSchema.safeExtend({ cursor: historyCursorSchema.optional() }),
+        querystring: periodSchema.safeExtend({ cursor: cursorSchema.optional() }),
       },
     },
     (request) => {
       const { cursor, ...range } = request.query;
-      return readStudio(request, (scope) => loadHistoryPage(scope, range, cursor));
+      return readReport(request, (read) => loadClassHistoryPage(read, range, cursor));
     },
   );
 
@@ -73,10 +74,10 @@ export function registerInsightsRoutes(server: Server, { db, getNow }: ServerCon
       },
     },
     (request): Promise<RecordsResponse> =>
-      readStudio(request, async ({ trx, studioId, timeZone }) => {
+      readReport(request, async ({ trx, studio }) => {
         const { date } = request.query;
-        const takenOnDate = matchDateRange('created_at', { from: date, to: date }, timeZone);
-        return { records: await loadRecords(trx, studioId, [['payments', takenOnDate]]) };
+        const takenOnDate = matchDateRange('created_at', { from: date, to: date }, studio.timeZone);
+        return { records: await loadRecords(trx, studio.id, [['payments', takenOnDate]]) };
       }),
   );
 
@@ -84,7 +85,7 @@ export function registerInsightsRoutes(server: Server, { db, getNow }: ServerCon
     '/insights/lapsed-members',
     { config, schema: { summary: 'List the regulars who have stopped coming.' } },
     async (request): Promise<LapsedMembersResponse> => ({
-      members: await readStudio(request, listLapsedMembers),
+      members: await readReport(request, listLapsedMembers),
     }),
   );
 }

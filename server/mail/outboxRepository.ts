@@ -27,7 +27,7 @@ export async function enqueueMail(trx: Database, mails: NewMail[], now: Instant)
 
 /**
  * Claims the next due mail until `leaseEndsAt`, so that no lock is held while it is sent.
- * A member's mail goes in order: a cancellation never overtakes its confirmation.
+ * A member's mail is claimed in id order, so a cancellation is never sent before its confirmation.
  */
 export function claimNextMail(
   db: Database,

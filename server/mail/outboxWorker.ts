@@ -8,7 +8,7 @@ import type { Server } from '../http/server';
 import { claimNextMail, deleteMail, postponeMail, type QueuedMail } from './outboxRepository';
 
 const POLL_INTERVAL_MS = 1000;
-/** If a process dies while it sends a mail, another one retries after this time. */
+/** If a process crashes while it sends a mail, another one retries after this time. */
 const LEASE_MS = 2 * MINUTE_MS;
 const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
 /** About three hours, because a misconfigured SMTP server also rejects valid recipients. */

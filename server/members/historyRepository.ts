@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { HISTORY_PAGE_SIZE, type HistoryCursor, type HistoryPage } from '../../domain/api/members';
+import { HISTORY_PAGE_SIZE, type HistoryPage } from '../../domain/api/members';
+import { formatCursor, type Cursor } from '../../domain/api/paging';
 import { getAttendanceId } from '../../domain/ids';
 import {
-  getSortKey,
   listHistoryEntries,
   type HistoryEntry,
   type HistoryKind,
@@ -10,23 +10,23 @@ import {
 import type { RecordLists } from '../../domain/records';
 import { RecordStore } from '../../domain/store/recordStore';
 import type { Database } from '../db/database';
-import { ALL_ROWS, loadRecords, matchAny } from '../db/loadRecords';
+import { loadRecords, matchAny } from '../db/loadRecords';
+import { matchBeforeCursor, splitPage } from '../paging';
 
-/** One row more than a page shows whether another page follows. */
 const ROW_LIMIT = HISTORY_PAGE_SIZE + 1;
 
 interface HistoryQuery {
   studioId: string;
   memberId: string;
   kind: HistoryKind;
-  before: HistoryCursor;
+  before: Cursor | undefined;
 }
 
 function loadPayments(
   trx: Database,
   { studioId, memberId, before }: HistoryQuery,
 ): Promise<RecordLists> {
-  const isOlder = before ? sql`(created_at, id) < (${before[0]}, ${before[1]})` : ALL_ROWS;
+  const isOlder = matchBeforeCursor('created_at', 'id', before);
   const inPage = sql`id in (
     select id from payments
     where studio_id = ${studioId} and member_id = ${memberId} and ${isOlder}
@@ -38,7 +38,7 @@ async function loadAttendances(
   trx: Database,
   { studioId, memberId, before }: HistoryQuery,
 ): Promise<RecordLists> {
-  const isOlder = before ? sql`(starts_at, session_id) < (${before[0]}, ${before[1]})` : ALL_ROWS;
+  const isOlder = matchBeforeCursor('starts_at', 'session_id', before);
   const { rows } = await sql<{ sessionId: string }>`
     select session_id from attendances
     join sessions on sessions.studio_id = attendances.studio_id and sessions.id = session_id
@@ -60,10 +60,8 @@ export async function loadHistoryPage(
   const { memberId, kind } = query;
   const records = await (kind === 'payments' ? loadPayments : loadAttendances)(trx, query);
   const loadedEntries = listHistoryEntries(RecordStore.create(records), memberId, kind);
-  const entries = loadedEntries.slice(0, HISTORY_PAGE_SIZE);
-  const lastEntry = entries.at(-1);
-  const hasNextPage = loadedEntries.length > entries.length;
-  return { entries, nextCursor: hasNextPage && lastEntry ? getSortKey(lastEntry) : null };
+  const [entries, nextCursor] = splitPage(loadedEntries, HISTORY_PAGE_SIZE, formatCursor);
+  return { entries, nextCursor };
 }
 
 /** Loads what a phone needs to predict the result of voiding any of the member's payments. */

@@ -78,8 +78,9 @@ export async function executeMerge(
   const { keptId, mergedId } = request;
   if ((await findKeptId(trx, studio.id, mergedId)) === keptId) return;
   const context = await loadWriteContext(trx, author, [keptId, mergedId], now);
-  if (hasOverlongNotes(mergeMembers(context, request).member))
+  if (hasOverlongNotes(mergeMembers(context, request).member)) {
     throw new HttpError(409, 'notes_too_long', 'The combined notes exceed the maximum length.');
+  }
   await reassignUnsentMail(trx, studio.id, request);
   await save(context.draft.toChangeSet());
   await redirectTombstones(trx, studio.id, request);

@@ -1,7 +1,6 @@
 import {
   deletionQuerySchema,
   historyQuerySchema,
-  memberParamsSchema,
   mergeRequestSchema,
 } from '../../domain/api/members';
 import type { RecordsResponse } from '../../domain/api/sync';
@@ -9,6 +8,7 @@ import { HISTORY_KINDS } from '../../domain/memberHistory';
 import { getAuthor } from '../auth/access';
 import type { ServerContext } from '../context';
 import { readConsistently } from '../db/database';
+import { idParamsSchema } from '../http/params';
 import type { Server } from '../http/server';
 import { changeStudio } from '../sync/changeStudio';
 import { loadDuesLedger, loadHistoryPage } from './historyRepository';
@@ -22,7 +22,7 @@ function registerHistoryRoutes(server: Server, { db }: ServerContext): void {
         config: { access: 'staff' },
         schema: {
           summary: `Get a page of a member's ${kind}, newest first.`,
-          params: memberParamsSchema,
+          params: idParamsSchema,
           querystring: historyQuerySchema,
         },
       },
@@ -38,7 +38,7 @@ function registerHistoryRoutes(server: Server, { db }: ServerContext): void {
     '/members/:id/dues',
     {
       config: { access: 'owner' },
-      schema: { summary: 'Get all dues and settlements of a member.', params: memberParamsSchema },
+      schema: { summary: 'Get all dues and settlements of a member.', params: idParamsSchema },
     },
     async (request): Promise<RecordsResponse> => ({
       records: await loadDuesLedger(db, getAuthor(request).studioId, request.params.id),
@@ -51,7 +51,7 @@ function registerDeletionRoutes(server: Server, context: ServerContext): void {
     '/members/:id/deletion-preview',
     {
       config: { access: 'owner' },
-      schema: { summary: 'Get what deleting a member would remove.', params: memberParamsSchema },
+      schema: { summary: 'Get what deleting a member would remove.', params: idParamsSchema },
     },
     (request) =>
       readConsistently(context.db, (trx) =>
@@ -65,7 +65,7 @@ function registerDeletionRoutes(server: Server, context: ServerContext): void {
       config: { access: 'owner' },
       schema: {
         summary: 'Delete a member and every record of theirs.',
-        params: memberParamsSchema,
+        params: idParamsSchema,
         querystring: deletionQuerySchema,
       },
     },

@@ -1,9 +1,10 @@
 import type { BulkChange, BulkChangePreview } from '../../domain/api/schedule';
 import { planBulkChange, type BulkPlan } from '../../domain/schedule/bulkChange';
 import type { Author } from '../../domain/writes/context';
+import type { StudioRead } from '../studios/readStudio';
 import type { StudioChange } from '../sync/changeStudio';
 import { executeWrites } from '../sync/push';
-import { loadChangeRecords, type StudioRead } from './scheduleRepository';
+import { loadChangeRecords } from './scheduleRepository';
 
 async function loadPlan(read: StudioRead, bulkChange: BulkChange): Promise<BulkPlan> {
   const records = await loadChangeRecords(read, bulkChange);

@@ -2,7 +2,8 @@ import { listSessionsOverlapping } from '../../domain/diary';
 import type { Session } from '../../domain/records';
 import { listRepeatIntervals, type TimedRepeat } from '../../domain/schedule/weeklyRepeat';
 import { RecordStore } from '../../domain/store/recordStore';
-import { loadSessionsNear, type StudioRead } from './scheduleRepository';
+import type { StudioRead } from '../studios/readStudio';
+import { loadSessionsNear } from './scheduleRepository';
 
 export async function findOverlaps(
   read: StudioRead,

@@ -1,5 +1,3 @@
-import type { FastifyRequest } from 'fastify';
-import { z } from 'zod';
 import {
   bulkChangeSchema,
   scheduleRangeSchema,
@@ -7,33 +5,19 @@ import {
 } from '../../domain/api/schedule';
 import type { RecordsResponse } from '../../domain/api/sync';
 import { classDetailsSchema, weeklyRepeatSchema } from '../../domain/schemas/classes';
-import { idSchema } from '../../domain/schemas/fields';
 import { getAuthor } from '../auth/access';
 import type { ServerContext } from '../context';
-import { readConsistently } from '../db/database';
+import { idParamsSchema } from '../http/params';
 import type { Server } from '../http/server';
+import { readStudio } from '../studios/readStudio';
 import { changeStudio } from '../sync/changeStudio';
-import { getStudioTimeZone } from '../sync/snapshotRepository';
 import { applyBulkChange, previewBulkChange } from './changeSessions';
 import { findOverlaps } from './findOverlaps';
-import { loadRosterCounts, loadSessionsInRange, type StudioRead } from './scheduleRepository';
+import { loadRosterCounts, loadSessionsInRange } from './scheduleRepository';
 import { previewSchedule, scheduleTemplate } from './scheduleTemplate';
-
-const templateParamsSchema = z.object({ id: idSchema });
 
 export function registerScheduleRoutes(server: Server, context: ServerContext): void {
   const config = { access: 'owner' } as const;
-
-  function readStudio<T>(
-    request: FastifyRequest,
-    run: (read: StudioRead) => Promise<T>,
-  ): Promise<T> {
-    const id = getAuthor(request).studioId;
-    return readConsistently(context.db, async (trx) => {
-      const timeZone = await getStudioTimeZone(trx, id);
-      return run({ trx, studio: { id, timeZone }, now: context.getNow() });
-    });
-  }
 
   server.get(
     '/schedule/sessions',
@@ -45,7 +29,7 @@ export function registerScheduleRoutes(server: Server, context: ServerContext): 
       },
     },
     async (request): Promise<RecordsResponse> => {
-      const sessions = await readStudio(request, (read) =>
+      const sessions = await readStudio(context, getAuthor(request).studioId, (read) =>
         loadSessionsInRange(read, request.query),
       );
       return { records: { sessions } };
@@ -61,7 +45,10 @@ export function registerScheduleRoutes(server: Server, context: ServerContext): 
         querystring: scheduleRangeSchema,
       },
     },
-    (request) => readStudio(request, (read) => loadRosterCounts(read, request.query)),
+    (request) =>
+      readStudio(context, getAuthor(request).studioId, (read) =>
+        loadRosterCounts(read, request.query),
+      ),
   );
 
   server.post(
@@ -73,7 +60,8 @@ export function registerScheduleRoutes(server: Server, context: ServerContext): 
         body: weeklyRepeatSchema.extend({ durationMin: classDetailsSchema.shape.durationMin }),
       },
     },
-    (request) => readStudio(request, (read) => findOverlaps(read, request.body)),
+    (request) =>
+      readStudio(context, getAuthor(request).studioId, (read) => findOverlaps(read, request.body)),
   );
 
   server.get(
@@ -82,12 +70,14 @@ export function registerScheduleRoutes(server: Server, context: ServerContext): 
       config,
       schema: {
         summary: 'Preview 26 weekly dates of a class, marking those already in the Diary.',
-        params: templateParamsSchema,
+        params: idParamsSchema,
         querystring: weeklyRepeatSchema.omit({ weekCount: true }),
       },
     },
     (request) =>
-      readStudio(request, (read) => previewSchedule(read, request.params.id, request.query)),
+      readStudio(context, getAuthor(request).studioId, (read) =>
+        previewSchedule(read, request.params.id, request.query),
+      ),
   );
 
   server.post(
@@ -96,7 +86,7 @@ export function registerScheduleRoutes(server: Server, context: ServerContext): 
       config,
       schema: {
         summary: 'Create sessions from a class template, skipping dates already in the Diary.',
-        params: templateParamsSchema,
+        params: idParamsSchema,
         body: scheduleRequestSchema,
       },
     },
@@ -117,7 +107,10 @@ export function registerScheduleRoutes(server: Server, context: ServerContext): 
         body: bulkChangeSchema,
       },
     },
-    (request) => readStudio(request, (read) => previewBulkChange(read, request.body)),
+    (request) =>
+      readStudio(context, getAuthor(request).studioId, (read) =>
+        previewBulkChange(read, request.body),
+      ),
   );
 
   server.post(

@@ -2,24 +2,16 @@ import { sql } from 'kysely';
 import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 import type { BulkChange, RosterCountsResponse } from '../../domain/api/schedule';
-import type { RosterCounts } from '../../domain/diary';
-import type { ClassTemplate, Instant, Session } from '../../domain/records';
-import { MAX_DURATION_MIN } from '../../domain/schemas/classes';
+import { getEarliestOverlappingStart, type RosterCounts } from '../../domain/diary';
+import type { ClassTemplate, Session } from '../../domain/records';
 import { RecordStore } from '../../domain/store/recordStore';
-import { addMilliseconds, MINUTE_MS, type DateRange, type Interval } from '../../domain/time';
+import type { DateRange, Interval } from '../../domain/time';
 import { requireRecord } from '../../domain/writes/refusal';
-import type { Database } from '../db/database';
 import { loadRecords, matchAny, type Condition, type RecordFilter } from '../db/loadRecords';
+import type { StudioRead } from '../studios/readStudio';
 import { loadRosters, matchDateRange } from '../sync/snapshotRepository';
 
 const RECENT_SESSION_LIMIT = 100;
-
-/** A read transaction for one studio. A StudioChange is also one. */
-export interface StudioRead {
-  trx: Database;
-  studio: { id: string; timeZone: string };
-  now: Instant;
-}
 
 async function loadSessions({ trx, studio }: StudioRead, condition: Condition): Promise<Session[]> {
   return (await loadRecords(trx, studio.id, [['sessions', condition]])).sessions ?? [];
@@ -55,7 +47,7 @@ export async function loadRosterCounts(
 /** Loads the sessions that start near enough to run during one of `intervals`. */
 export function loadSessionsNear(read: StudioRead, intervals: Interval[]): Promise<Session[]> {
   const conditions = intervals.map(({ start, end }) => {
-    const earliestStart = addMilliseconds(start, -MAX_DURATION_MIN * MINUTE_MS);
+    const earliestStart = getEarliestOverlappingStart(start);
     return sql`(starts_at >= ${earliestStart} and starts_at < ${end})`;
   });
   return loadSessions(read, sql.join(conditions, sql` or `));
@@ -104,8 +96,9 @@ export async function loadTemplateWithRegulars(
 
 async function matchTarget(read: StudioRead, target: BulkChange['target']): Promise<Condition> {
   if ('from' in target) return matchDateRange('starts_at', target, read.studio.timeZone);
-  if ('templateId' in target)
+  if ('templateId' in target) {
     return sql`template_id = ${target.templateId} and starts_at > ${read.now}`;
+  }
   const [session] = await loadSessions(read, sql`id = ${target.sessionId}`);
   const { id, seriesId, startsAt } = requireRecord(session, 'session_deleted');
   return sql`starts_at >= ${startsAt} and (id = ${id} or series_id = ${seriesId})`;

@@ -13,13 +13,13 @@ import { MAX_WEEK_COUNT } from '../../domain/schemas/classes';
 import type { WallTime } from '../../domain/time';
 import type { Author } from '../../domain/writes/context';
 import { requireRecord } from '../../domain/writes/refusal';
+import type { StudioRead } from '../studios/readStudio';
 import type { StudioChange } from '../sync/changeStudio';
 import { executeWrites } from '../sync/push';
 import {
   loadClassSessions,
   loadRecentTemplateSessions,
   loadTemplateWithRegulars,
-  type StudioRead,
 } from './scheduleRepository';
 
 /** Loads the template with its regulars and checks `dates`, which must not be empty. */

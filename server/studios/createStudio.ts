@@ -17,8 +17,9 @@ async function createUniqueSlug(trx: Database, studioId: string, name: string): 
       ?.join('-') ?? '';
   const baseSlug = nameSlug.length >= 3 ? nameSlug : 'studio';
   let slug = baseSlug;
-  while ((await lockSlugs(trx, studioId, [slug])).has(slug))
+  while ((await lockSlugs(trx, studioId, [slug])).has(slug)) {
     slug = `${baseSlug}-${randomInt(1000, 100_000)}`;
+  }
   return slug;
 }
 

@@ -16,8 +16,9 @@ export async function deleteStudio(
   confirmedName: string,
 ): Promise<void> {
   await changeStudio(context, studioId, async ({ trx, studio }) => {
-    if (normalizeText(confirmedName) !== normalizeText(studio.name))
+    if (normalizeText(confirmedName) !== normalizeText(studio.name)) {
       throw new HttpError(409, 'wrong_name', "name does not match the studio's name.");
+    }
     await markStudioDeleted(trx, studioId);
   });
   const purge = purgeStudio(context.db, studioId).catch((error: unknown) =>

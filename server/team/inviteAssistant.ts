@@ -3,10 +3,10 @@ import type { InvitationRequest } from '../../domain/api/team';
 import type { StaffMember } from '../../domain/records';
 import type { Author } from '../../domain/writes/context';
 import { createNoStudioError } from '../auth/access';
-import { sendMailNow } from '../auth/sendMailNow';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { HttpError } from '../http/errors';
+import { sendMailNow } from '../mail/sendMailNow';
 import { changeStudio } from '../sync/changeStudio';
 import { createInvitationMail } from './invitationMail';
 import {
@@ -21,8 +21,9 @@ import { findInviter, findStaff } from './staffRepository';
 /** Returns the invited or removed staff record of `email`. Throws if it is active. */
 async function findInactiveStaff(db: Database, studioId: string, email: string) {
   const staff = await findStaff(db, studioId, { email });
-  if (staff?.status === 'active')
+  if (staff?.status === 'active') {
     throw new HttpError(409, 'already_staff', 'This email belongs to active staff of the studio.');
+  }
   return staff;
 }
 

@@ -44,8 +44,9 @@ export function joinStudio(
     const membership = invitations.some((invitation) => invitation.studioId === studioId)
       ? await acceptInvitation(await lockStudio(trx, studioId, getNow), user)
       : null;
-    if (!membership)
+    if (!membership) {
       throw new HttpError(404, 'invitation_withdrawn', 'studioId has no invitation for the user.');
+    }
     return membership;
   });
 }

@@ -7,14 +7,13 @@ import {
 import { idSchema } from '../../domain/schemas/fields';
 import { getAccount, getAuthor } from '../auth/access';
 import type { ServerContext } from '../context';
+import { idParamsSchema } from '../http/params';
 import type { Server } from '../http/server';
 import { changeStudio } from '../sync/changeStudio';
 import { inviteAssistant } from './inviteAssistant';
 import { joinStudio } from './joinStudio';
 import { removeAssistant, renameStaff } from './staff';
 import { listInvitations } from './staffRepository';
-
-const staffParamsSchema = z.object({ id: idSchema });
 
 export function registerTeamRoutes(server: Server, context: ServerContext): void {
   server.post(
@@ -32,7 +31,7 @@ export function registerTeamRoutes(server: Server, context: ServerContext): void
       config: { access: 'owner' },
       schema: {
         summary: 'Set or clear the name of a staff member.',
-        params: staffParamsSchema,
+        params: idParamsSchema,
         body: staffRenameSchema,
       },
     },
@@ -48,7 +47,7 @@ export function registerTeamRoutes(server: Server, context: ServerContext): void
       config: { access: 'owner' },
       schema: {
         summary: 'Remove an assistant or withdraw an invitation.',
-        params: staffParamsSchema,
+        params: idParamsSchema,
       },
     },
     async (request, reply) => {

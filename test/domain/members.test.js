@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import * as writes from '../../dev/writeBuilders';
 import { buildDirectory, getTotalOwed, searchDirectory } from '../../domain/memberDirectory';
-import { combineHistory, getSortKey } from '../../domain/memberHistory';
+import { formatCursor } from '../../domain/api/paging';
+import { combineHistory } from '../../domain/memberHistory';
 import {
   findLikelyDuplicate,
   getDialString,
@@ -130,7 +131,7 @@ describe('history', () => {
   });
 
   test('a cached entry older than the loaded pages is left out', () => {
-    const pages = [{ entries: [february], nextCursor: getSortKey(february) }];
+    const pages = [{ entries: [february], nextCursor: formatCursor(february) }];
     expect(combineHistory([january, march], pages)).toEqual([march, february]);
   });
 

@@ -19,8 +19,9 @@ export function markAttendance(
   const { draft, author, at } = context;
   const session = requireSession(context, sessionId);
   requireMember(context, memberId);
-  if (author.role !== 'owner' && at >= getClosingTime(session))
+  if (author.role !== 'owner' && at >= getClosingTime(session)) {
     throw new RefusalError('session_closed');
+  }
 
   if (attended && session.status === 'cancelled') {
     draft.patch('sessions', sessionId, { status: 'scheduled', updatedAt: at });
@@ -51,8 +52,9 @@ function toPaymentChoice(
   { replacedPayment }: Attendance,
   { method, amount, takenAt, restorePaymentId }: NonNullable<AttendancePayload['payment']>,
 ): PaymentChoice {
-  if (replacedPayment?.method === method && replacedPayment.id === restorePaymentId)
+  if (replacedPayment?.method === method && replacedPayment.id === restorePaymentId) {
     return replacedPayment;
+  }
   if (takenAt === undefined) return { method, amount };
   return { method, amount, createdAt: clampTakenAt(context, takenAt) };
 }
@@ -78,7 +80,8 @@ export function setAttendance(
     );
   } else if (!attended) {
     const current = context.draft.get('payments', attendance.paymentId);
-    if (!isKeptWhenAbsent(current?.method))
+    if (!isKeptWhenAbsent(current?.method)) {
       setClassPayment(context, attendance, null, seenPaymentId);
+    }
   }
 }

@@ -14,8 +14,9 @@ export function bookMember(
   const session = requireSession(context, sessionId);
   const member = requireMember(context, memberId);
   if (session.status === 'cancelled') throw new RefusalError('session_cancelled');
-  if (listConfirmedBookings(draft, sessionId).some((booking) => booking.memberId === memberId))
+  if (listConfirmedBookings(draft, sessionId).some((booking) => booking.memberId === memberId)) {
     return;
+  }
   if (draft.get('bookings', id)) throw new RefusalError('already_exists');
   draft.put('bookings', {
     id,

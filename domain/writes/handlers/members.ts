@@ -1,4 +1,5 @@
 import uniq from 'lodash/uniq';
+import { buildNewMember } from '../../members';
 import type { Member } from '../../records';
 import { assertNotDeleted, requireMember, type WriteContext } from '../context';
 import { RefusalError } from '../refusal';
@@ -21,21 +22,9 @@ export function setMember(context: WriteContext, id: string, fields: Payload<'me
   assertNotDeleted(context, id, 'member_deleted');
   const existing = draft.get('members', id);
   if (existing && author.role !== 'owner') throw new RefusalError('forbidden');
-  const member = existing ?? {
-    id,
-    studioId: author.studioId,
-    firstName: fields.firstName,
-    lastName: null,
-    email: null,
-    phone: null,
-    notes: '',
-    assignedTemplateIds: [],
-    archived: false,
-    dueBalance: 0,
-    lastMethod: null,
-    createdAt: at,
-    updatedAt: at,
-  };
+  const member =
+    existing ??
+    buildNewMember({ id, studioId: author.studioId, firstName: fields.firstName, createdAt: at });
   saveMember(context, member, fields);
 }
 
@@ -50,8 +39,9 @@ export function updateMember(
 /** Deletes the member and every record of theirs that is in `draft`. */
 export function purgeMember({ draft }: WriteContext, memberId: string): void {
   for (const card of draft.listBy('cardsByMember', memberId)) {
-    for (const event of draft.listBy('eventsByCard', card.id))
+    for (const event of draft.listBy('eventsByCard', card.id)) {
       draft.delete('stampEvents', event.id);
+    }
   }
   for (const collection of [
     'attendances',

@@ -27,7 +27,8 @@ export function resolveReview(
   const review = context.draft.get('reviews', id);
   // Another phone has resolved it, deleted its member, or retried its payment with success.
   if (review?.status !== 'open') return;
-  if (status === 'restored')
+  if (status === 'restored') {
     restorePayment(context, review, seenPaymentId ?? review.replacement?.id ?? null);
+  }
   context.draft.patch('reviews', id, { status });
 }

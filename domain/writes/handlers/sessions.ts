@@ -1,7 +1,7 @@
 import { deriveId } from '../../ids';
 import type { Session } from '../../records';
 import { DEFAULT_CLASS_COLOUR } from '../../schemas/classes';
-import { getClosingTime, hasAttendees } from '../../sessions';
+import { getClosingTime, hasAttendees, listBlankAttendances } from '../../sessions';
 import { getUnpaidChoice, setClassPayment } from '../classPayment';
 import { assertNotDeleted, getSessionSubject, requireSession, type WriteContext } from '../context';
 import { RefusalError } from '../refusal';
@@ -35,10 +35,8 @@ function closeSession(context: WriteContext, session: Session, blanksAsDue = fal
   if (author.role !== 'owner' && at >= getClosingTime(session)) return;
   draft.patch('sessions', session.id, { status: 'closed', closedAt: session.closedAt ?? at });
   if (!blanksAsDue) return;
-  for (const attendance of draft.listBy('attendancesBySession', session.id)) {
-    if (attendance.attended && attendance.paymentId === null) {
-      setClassPayment(context, attendance, getUnpaidChoice(session), null);
-    }
+  for (const attendance of listBlankAttendances(draft, session.id)) {
+    setClassPayment(context, attendance, getUnpaidChoice(session), null);
   }
 }
 
@@ -102,8 +100,9 @@ export function deleteSession({ draft }: WriteContext, id: string): void {
   if (!draft.get('sessions', id)) return;
   if (hasAttendees(draft, id)) throw new RefusalError('has_attendance');
   if (draft.listBy('paymentsBySession', id).length > 0) throw new RefusalError('has_payments');
-  for (const attendance of draft.listBy('attendancesBySession', id))
+  for (const attendance of draft.listBy('attendancesBySession', id)) {
     draft.delete('attendances', attendance.id);
+  }
   for (const booking of draft.listBy('bookingsBySession', id)) draft.delete('bookings', booking.id);
   draft.delete('sessions', id);
 }

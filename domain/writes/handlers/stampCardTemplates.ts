@@ -41,6 +41,7 @@ export function adjustSoldCount(
   delta: number,
 ): void {
   const template = draft.get('stampCardTemplates', templateId);
-  if (template)
+  if (template) {
     draft.put('stampCardTemplates', { ...template, soldCount: template.soldCount + delta });
+  }
 }

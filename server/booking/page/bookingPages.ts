@@ -70,7 +70,7 @@ export async function loadSessionPage(
   return { studio, offers, form, links: listStudioLinks(studio) };
 }
 
-/** Names nobody and offers no action, because staff know the ids of bookings. */
+/** Contains no client name and no action, because staff know the ids of bookings. */
 export async function loadStatusPage(
   { db, getNow }: ServerContext,
   studio: Studio,

@@ -4,8 +4,7 @@ import type { Offer } from '../offers';
 import { getSessionPath } from '../paths';
 import { describeSession } from '../sessionText';
 
-/** This many free places or fewer are shown as a warning. */
-const FEW_PLACES = 3;
+const FREE_PLACES_WARNING_THRESHOLD = 3;
 
 function describeAvailability({ freePlaces, closedReason }: Offer) {
   if (closedReason) return { isBookable: false, availability: 'Booking closed' };
@@ -23,7 +22,7 @@ export function groupOffersByDay(offers: readonly Offer[], studio: Studio) {
     ...describeAvailability(offer),
     formId: `class-${index}`,
     action: getSessionPath(studio.slug, offer.session.id),
-    hasFewPlaces: offer.freePlaces <= FEW_PLACES,
+    hasFewPlaces: offer.freePlaces <= FREE_PLACES_WARNING_THRESHOLD,
     hasPrice: offer.session.price > 0,
     isExpanded: offers.length === 1,
   }));

@@ -20,9 +20,9 @@ const FORBIDDEN = { status: 403, code: 'forbidden' };
 
 const DENIALS = {
   public: {},
-  user: { nobody: UNAUTHORIZED },
-  staff: { nobody: UNAUTHORIZED, removedAssistant: NO_STUDIO },
-  owner: { nobody: UNAUTHORIZED, removedAssistant: NO_STUDIO, assistant: FORBIDDEN },
+  user: { anonymous: UNAUTHORIZED },
+  staff: { anonymous: UNAUTHORIZED, removedAssistant: NO_STUDIO },
+  owner: { anonymous: UNAUTHORIZED, removedAssistant: NO_STUDIO, assistant: FORBIDDEN },
 };
 const ROUTE_TABLES = {
   public: getPublicRouteCases,
@@ -60,7 +60,7 @@ const CALLERS = {
   assistant: home.assistant,
   removedAssistant: home.removedAssistant,
   otherOwner: other.owner,
-  nobody: {},
+  anonymous: {},
 };
 
 afterEach(() => restoreDatabase(server.db, initialDump));

@@ -25,7 +25,7 @@ export function listPersonalValues(studio) {
   return [...staffValues, studio.lastName, studio.clientEmail, studio.invitedEmail];
 }
 
-/** Lists what nobody outside the studio may read through a route that needs a token. */
+/** Lists the values that no authenticated route may return to a caller outside the studio. */
 export function listStudioValues(dump, studio) {
   const ids = selectRecords(dump, studio).join().match(UUID_PATTERN);
   return [...new Set(ids), ...listPersonalValues(studio), studio.name, studio.title];

@@ -4,7 +4,7 @@ import { addPayment, removePayment } from '../paymentLedger';
 import { RefusalError } from '../refusal';
 import type { Payload } from '../write';
 
-/** An amount above the debt is accepted as credit: the money has already changed hands. */
+/** An `amount` above `dueBalance` becomes credit, because the money is already received. */
 export function addSettlement(
   context: WriteContext,
   id: string,
@@ -17,7 +17,7 @@ export function addSettlement(
   addPayment(context, { id, ...payload, settlesPaymentIds: allocations.map(({ due }) => due.id) });
 }
 
-export function voidSettlement(context: WriteContext, id: string): void {
+export function voidPayment(context: WriteContext, id: string): void {
   const payment = context.draft.get('payments', id);
   if (!payment) return;
   if (!isVoidable(payment)) throw new RefusalError('invalid');

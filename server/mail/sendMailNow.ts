@@ -1,6 +1,6 @@
 import type { SendMailOptions } from 'nodemailer';
 import { HttpError } from '../http/errors';
-import type { Mailer } from '../mail/mailer';
+import type { Mailer } from './mailer';
 
 /** Sends a mail that the user is waiting for. A failure calls `releaseQuota` and throws a 503. */
 export async function sendMailNow(
