@@ -11,7 +11,7 @@ export function matchBeforeCursor(
   return sql`(${sql.ref(instantColumn)}, ${sql.ref(idColumn)}) < (${cursor.at}, ${cursor.id})`;
 }
 
-/** `rows` must be loaded with a limit of `pageSize + 1`. The extra row shows that a page follows. */
+/** Load `rows` with a limit of `pageSize + 1`: the extra row shows that a page follows. */
 export function splitPage<Row>(
   rows: readonly Row[],
   pageSize: number,

@@ -14,7 +14,7 @@ Object.assign(globalThis, { TextDecoder });
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 50_000;
 
-/** Papa's delimiter detection fails on title rows and decimal commas, so known headings decide first. */
+/** Papa's detection fails on title rows and decimal commas, so known headings decide first. */
 function chooseDelimiter(text: string): string | undefined {
   return maxBy(DELIMITERS, (delimiter) => {
     const { data } = Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {

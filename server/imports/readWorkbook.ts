@@ -13,7 +13,7 @@ function getColumnNumber(letters: string): number {
   return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
 }
 
-/** The reader allocates a full grid, so one cell with a large row or column index could exhaust memory. */
+/** The reader allocates a full grid, so one cell with a large index could exhaust memory. */
 function assertGridSize(sheetXml: string): void {
   let rowCount = 1;
   let columnCount = 1;
