@@ -14,7 +14,6 @@ import { addPayment } from '../writes/paymentLedger';
 import type { PlannedPerson } from './plan';
 
 const CARD_NAME = 'Imported card';
-const DEBT_TITLE = 'Balance brought forward';
 
 interface ImportContext {
   author: Author;
@@ -87,7 +86,6 @@ export function applyImport(
           kind: 'class',
           method: 'due',
           amount: row.owed,
-          title: DEBT_TITLE,
         });
       }
     }

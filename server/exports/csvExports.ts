@@ -16,6 +16,7 @@ import {
 } from './exportRepository';
 
 const KIND_LABELS = { class: 'Class', cardSale: 'Card sale', settlement: 'Dues collected' };
+const IMPORTED_DEBT_LABEL = 'Earlier balance';
 const SOURCE_LABELS = { roster: 'Roster', walkin: 'Walk-in', online: 'Booked' };
 
 /** Memoized, because many rows share an instant and converting one is slow. */
@@ -62,7 +63,7 @@ export function generatePaymentsCsv({ readPages, studio }: ExportContext, range?
     Time: (row) => formatTime(row.createdAt),
     Member: (row) => row.memberName,
     Type: (row) => KIND_LABELS[row.kind],
-    For: (row) => row.title,
+    For: (row) => row.title ?? (row.method === 'due' ? IMPORTED_DEBT_LABEL : null),
     Method: (row) => capitalize(row.method),
     // Dues have their own columns, so that the sum of "Received" is the money that came in.
     Received: (row) => (isMoneyMethod(row.method) ? formatDecimal(row.amount) : null),

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import { expect, test } from 'vitest';
 import * as writes from '../../dev/writeBuilders';
 import { setUpServer } from '../support/setUpServer';
-import { commitImport, previewImport } from '../support/transfer';
+import { commitImport, downloadCsvRows, previewImport } from '../support/transfer';
 
 const server = setUpServer();
 const HEADER = 'Name,Email,Phone,Stamps left,Expires,Owes\n';
@@ -110,4 +110,16 @@ test("credit in a person's later row is imported", async () => {
     'Name,Email,Stamps left,Credit held\nIvo,ivo@example.org,3,\nIvo,ivo@example.org,,12.50',
   );
   expect((await owner.fetchSnapshot()).list('members')).toMatchObject([{ dueBalance: -1250 }]);
+});
+
+test('an imported debt has a null title, so the app shows it without a class date', async () => {
+  const owner = await server.createOwner();
+  await commitImport(owner, IVO_CSV);
+  expect((await owner.fetchSnapshot()).list('payments')).toMatchObject([{ title: null }]);
+});
+
+test('the payments export labels an imported debt', async () => {
+  const owner = await server.createOwner();
+  await commitImport(owner, IVO_CSV);
+  expect(await downloadCsvRows(owner, 'payments')).toMatchObject([{ For: 'Earlier balance' }]);
 });
