@@ -121,6 +121,15 @@ test('an adjustment needs a reason and is listed before it is sent', async ({ op
   await expectSynced(owner, 'stampCards').toMatchObject([{ remaining: 7 }]);
 });
 
+test('the member list says that a card has expired', async ({ openApp, owner }) => {
+  await owner.applyWrite(writes.buildLegacyCard(memberId, { expiresAt: getInstantInDays(-3) }));
+  const page = await openApp(owner);
+
+  await openTab(page, 'Members');
+
+  await expect(page.getByTestId('member-row')).toContainText('Card expired');
+});
+
 test('a used-up card opens from the profile in one tap', async ({ openApp, owner }) => {
   const cardId = await owner.applyWrite(writes.buildCardSale(memberId));
   await owner.applyWrite(buildAdjustment(cardId, -10));

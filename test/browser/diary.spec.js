@@ -43,6 +43,16 @@ test('acceptance: a session added from a template for tomorrow shows 0/12', asyn
   await expectAccessible(page);
 });
 
+test('a session with no place taken shows how many regulars it has', async ({ openApp, owner }) => {
+  const templateId = await createClass(owner, [1]);
+  await owner.applyWrite(writes.buildMember({ assignedTemplateIds: [templateId] }));
+  const page = await openApp(owner);
+
+  await getButton(page, 'Next day').click();
+
+  await expect(getSessionCards(page)).toHaveText(/0\/12.*1 regular$/);
+});
+
 test('a week outside the cache says so offline and loads on reconnect', async ({
   openApp,
   owner,

@@ -60,6 +60,20 @@ test('an overlap beyond the cached window is pointed out and allowed', async ({
   await expect.poll(() => fetchUpcoming(owner, 'title')).toEqual(['Vinyasa 60', 'Barre']);
 });
 
+test("a date that is not on the template's weekday is pointed out", async ({ openApp, owner }) => {
+  await createClass(owner);
+  const page = await openApp(owner);
+  const notice = page.getByText('This class is usually on');
+  await getButton(page, 'Add session').click();
+
+  await page.getByRole('button', { name: 'Template:' }).click();
+  await page.getByRole('radio', { name: 'Vinyasa 60' }).click();
+  await expect(notice).toBeVisible();
+
+  await pickDateTime(page, 'Date', getDate(1));
+  await expect(notice).toBeHidden();
+});
+
 test('"This and following" moves a series and its template by half an hour', async ({
   openApp,
   owner,

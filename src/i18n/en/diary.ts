@@ -72,6 +72,7 @@ export const diary = {
     repeatUntil_one: '{{count}} session, on {{date}}',
     repeatUntil_other: '{{count}} sessions, the last on {{date}}',
     inSeries: 'Repeats weekly',
+    otherWeekday: 'This class is usually on {{weekday}}s.',
     overlap: 'Overlaps {{title}} ({{start}}). You can still save.',
     overlapMany_one:
       'Overlaps {{title}} ({{start}}) and {{count}} other session. You can still save.',
@@ -187,7 +188,7 @@ export const diary = {
     },
     places: {
       title: 'What 6/12 means',
-      text: 'Six of twelve places are taken by people who have booked or are checked in.',
+      text: 'Six of twelve places are taken by people who have booked or are checked in. Regulars count once they have done either.',
     },
     offline: {
       title: 'No signal needed',

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { countRoster, type RosterCounts } from '../../../domain/diary';
 import type { Instant, Session } from '../../../domain/records';
-import { getSessionStatus } from '../../../domain/sessions';
+import { getSessionStatus, listRegulars } from '../../../domain/sessions';
 import { Card } from '../../components/Card';
 import { Fill, Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -37,6 +37,11 @@ export const SessionCard = memo(function SessionCard({
   const status = useRecords((records) => getSessionStatus(records, session, now));
   const counts = useRecords((records) =>
     isCached ? countRoster(records, session.id) : serverCounts,
+  );
+  // Regulars hold no place, so a class that expects them would otherwise look empty.
+  const isAwaitingPeople = counts?.placesTaken === 0 && status !== 'closed';
+  const regularCount = useRecords((records) =>
+    isAwaitingPeople ? listRegulars(records, session.templateId).length : 0,
   );
   const isCancelled = status === 'cancelled';
   const hasCounts = counts !== undefined && !isCancelled;
@@ -79,6 +84,7 @@ export const SessionCard = memo(function SessionCard({
             {compact([
               counts.attendedCount > 0 && t('diary.attended', { count: counts.attendedCount }),
               counts.bookedCount > 0 && t('diary.booked', { count: counts.bookedCount }),
+              regularCount > 0 && t('templates.regulars.count', { count: regularCount }),
             ]).join('\n')}
           </Text>
         )}

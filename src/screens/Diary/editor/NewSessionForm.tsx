@@ -27,6 +27,7 @@ import { OverlapNotice } from './OverlapNotice';
 import { RepeatFields } from './RepeatFields';
 import { useSessionForm, type SessionFormValues } from './sessionForm';
 import { TemplateField } from './TemplateField';
+import { WeekdayNotice } from './WeekdayNotice';
 
 interface Props {
   initialTemplateId?: string;
@@ -77,6 +78,7 @@ export function NewSessionForm(props: Props) {
         <TextField control={control} name="title" label={t('diary.field.title')} />
         <SectionHeading title={t('diary.field.when')} />
         <StartFields dateLabel={t('diary.field.date')} />
+        <WeekdayNotice />
         <RepeatFields />
         <OverlapNotice ownIds={savedIds} />
         <ClassDetailsFields />

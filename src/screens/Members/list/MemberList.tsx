@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getStampBalance, type StampBalance } from '../../../../domain/checkIn/shortcut';
 import {
   buildDirectory,
   getTotalOwed,
@@ -8,7 +10,7 @@ import {
   type MemberFilter,
 } from '../../../../domain/memberDirectory';
 import type { Member } from '../../../../domain/records';
-import { countUsableStamps, isLowOnStamps } from '../../../../domain/stampCards';
+import { isLowOnStamps } from '../../../../domain/stampCards';
 import type { RecordReader } from '../../../../domain/store/recordReader';
 import { Pill } from '../../../components/Pill';
 import { SectionHeading } from '../../../components/SectionHeading';
@@ -19,6 +21,12 @@ import { MemberFilters } from './MemberFilters';
 import { MemberRow } from './MemberRow';
 import { MemberSearchBar } from './MemberSearchBar';
 import { SearchResultList } from './SearchResultList';
+
+function describeStamps(balance: StampBalance, t: TFunction): string {
+  if (balance.state === 'usable') return t('members.stampsLeft', { count: balance.count });
+  if (balance.state === 'noCard') return t('members.stampsLeft', { count: 0 });
+  return t(`checkIn.row.${balance.state}`);
+}
 
 function ListSummary({ members, hasTotal }: { members: readonly Member[]; hasTotal: boolean }) {
   const { t } = useTranslation();
@@ -45,6 +53,7 @@ export function MemberList({
   records: RecordReader;
   hasAddButton: boolean;
 }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
   const [query, setQuery] = useState('');
@@ -64,7 +73,7 @@ export function MemberList({
     return (
       <MemberRow
         member={item}
-        stampCount={countUsableStamps(cards, now)}
+        stampLabel={describeStamps(getStampBalance(cards, now), t)}
         isLowOnStamps={isLowOnStamps(cards, now)}
         onPress={openProfile}
       />

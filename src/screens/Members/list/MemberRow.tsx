@@ -8,14 +8,14 @@ import { PersonCard } from './PersonCard';
 
 interface Props {
   member: Member;
-  stampCount: number;
+  stampLabel: string;
   isLowOnStamps: boolean;
   onPress: (memberId: string) => void;
 }
 
 export const MemberRow = memo(function MemberRow({
   member,
-  stampCount,
+  stampLabel,
   isLowOnStamps,
   onPress,
 }: Props) {
@@ -23,10 +23,7 @@ export const MemberRow = memo(function MemberRow({
   return (
     <PersonCard
       name={getFullName(member)}
-      detail={joinDetails(
-        member.archived && t('members.archived'),
-        t('members.stampsLeft', { count: stampCount }),
-      )}
+      detail={joinDetails(member.archived && t('members.archived'), stampLabel)}
       detailColor={isLowOnStamps ? 'warning' : 'secondary'}
       trailing={member.dueBalance !== 0 && <BalancePill dueBalance={member.dueBalance} />}
       onPress={() => onPress(member.id)}
