@@ -10,6 +10,7 @@ import {
   openProfile,
   openRoster,
 } from './cardPages';
+import { createClass, getChip, getToggle } from './checkInFixtures';
 import { expect, expectAccessible, getButton, getField, test } from './fixtures';
 
 let memberId;
@@ -109,6 +110,22 @@ test('Undo after a sale at the door voids the card and restores the due', async 
   await expectSynced(owner, 'payments').toMatchObject([
     { kind: 'class', method: 'due', amount: 800 },
   ]);
+});
+
+test('Undo after the next check-in leaves a sale at the door alone', async ({ openApp, owner }) => {
+  await owner.applyWrite(writes.buildCardTemplate());
+  await createClass(owner, ['Ben Okafor', 'Elif Kaya']);
+  const page = await openApp(owner);
+  await openRoster(page);
+  await getChip(page, 'Ben Okafor').click();
+  await getButton(page, 'Sell a card').click();
+  await getButton(page, 'Cash').click();
+  await getToggle(page, 'Elif Kaya').click();
+
+  await getButton(page, 'Undo').last().click();
+
+  await expect(getToggle(page, 'Elif Kaya')).not.toBeChecked();
+  await expectSynced(owner, 'stampCards').toMatchObject([{ remaining: 9, voidedAt: null }]);
 });
 
 test('voiding an unused sale removes its payment and is listed', async ({ openApp, owner }) => {

@@ -9,12 +9,12 @@ import { MoneyField } from '../../../components/form/NumberField';
 import { SelectField } from '../../../components/form/SelectField';
 import { useDiscardConfirmation } from '../../../components/form/useDiscardGuard';
 import { Sheet } from '../../../components/Sheet';
-import { useSnackbar } from '../../../components/SnackbarProvider';
 import { Text } from '../../../components/Text';
 import { createId } from '../../../device/createId';
 import { joinDetails, useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
 import { useStudio } from '../../../hooks/useStudio';
+import { useWriteSnackbar } from '../../../hooks/useWriteSnackbar';
 import { useCardText } from '../useCardText';
 import { useMemberName } from '../useMemberName';
 import { useSubmitAndClose } from '../useSubmitAndClose';
@@ -42,7 +42,7 @@ export function SaleSheet({ memberId, sessionId, offers, defaultOffer, onClose }
   const { describeTerms, describeValidity } = useCardText();
   const now = useNow();
   const memberName = useMemberName(memberId);
-  const showSnackbar = useSnackbar();
+  const showSnackbar = useWriteSnackbar();
   const createUndo = useSaleUndo();
   const submitAndClose = useSubmitAndClose(onClose);
   const { control, formState, handleSubmit, reset } = useForm({

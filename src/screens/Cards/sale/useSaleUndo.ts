@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { getRosterEntry, type RosterEntry } from '../../../../domain/checkIn/roster';
 import { buildUndoWrite } from '../../../../domain/checkIn/undo';
-import { useSnackbar } from '../../../components/SnackbarProvider';
 import { useSubmitWrite } from '../../../hooks/useSubmitWrite';
+import { useWriteSnackbar } from '../../../hooks/useWriteSnackbar';
 import { useGetRecords } from '../../../store/hooks';
 
 interface Sale {
@@ -17,7 +17,7 @@ export function useSaleUndo(): (sale: Sale) => () => void {
   const { t } = useTranslation();
   const getRecords = useGetRecords();
   const submitWrite = useSubmitWrite();
-  const showSnackbar = useSnackbar();
+  const showSnackbar = useWriteSnackbar();
 
   function getStampedEntry({ memberId, stampSessionId }: Sale): RosterEntry | undefined {
     const records = getRecords();

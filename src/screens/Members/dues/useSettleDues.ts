@@ -1,10 +1,10 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Member, Money, MoneyMethod } from '../../../../domain/records';
-import { useSnackbar } from '../../../components/SnackbarProvider';
 import { createId } from '../../../device/createId';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSubmitWrite } from '../../../hooks/useSubmitWrite';
+import { useWriteSnackbar } from '../../../hooks/useWriteSnackbar';
 
 /** Returns a function that records one settlement, however often it is called, and offers Undo. */
 export function useSettleDues(
@@ -14,7 +14,7 @@ export function useSettleDues(
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const submitWrite = useSubmitWrite();
-  const showSnackbar = useSnackbar();
+  const showSnackbar = useWriteSnackbar();
   const isRecordedRef = useRef(false);
 
   return (method, amount) => {
