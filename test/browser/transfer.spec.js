@@ -62,6 +62,15 @@ test('a wrong answer to the date question can be changed', async ({ openApp, own
   await expect(page.getByText('7 stamps · through 4 Mar 2099')).toBeVisible();
 });
 
+test('a list without names asks for the column and shows no counts', async ({ openApp, owner }) => {
+  const page = await openApp(owner);
+
+  await previewRows(page, 'Email,Stamps left\nivo@example.org,7');
+
+  await expect(page.getByText('No column holds names.')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Problems' })).toBeHidden();
+});
+
 test('the preview marks a card that has already expired', async ({ openApp, owner }) => {
   const page = await openApp(owner);
 

@@ -46,7 +46,7 @@ export const transfer = {
     keepsBalances: 'Stamps or dues already here aren’t added again.',
     columns: {
       title: 'Columns',
-      allUsed: 'Every column is used. Tap to check them.',
+      allUsed: 'All are used. Tap to check them.',
       unused: 'Not used: {{names}}',
       hasHeader: 'The list has headings',
       unnamed: 'Column {{number}}',

@@ -35,6 +35,7 @@ export function ImportPreviewList({ previewed: { preview, options }, onChangeOpt
   const [chosenTab, setChosenTab] = useState<(typeof TABS)[number]>();
   const [matchedRows, newRows] = partition(preview.rows, { status: 'matched' });
   const [[blocker], problems] = partition(preview.problems, isBlockingProblem);
+  const hasNameColumn = blocker?.code !== 'no_name_column';
   const itemsByTab = { new: newRows, matched: matchedRows, problems };
   const tab = chosenTab ?? TABS.find((name) => itemsByTab[name].length > 0) ?? 'new';
 
@@ -56,9 +57,7 @@ export function ImportPreviewList({ previewed: { preview, options }, onChangeOpt
           onChange={(sheet) => changeOptions({ sheet })}
         />
       )}
-      {blocker?.code === 'no_name_column' && (
-        <Notice message={t('transfer.import.problem.no_name_column')} />
-      )}
+      {!hasNameColumn && <Notice message={t('transfer.import.problem.no_name_column')} />}
       {blocker?.code === 'ambiguous_date' && (
         <DateOrderQuestion problem={blocker} onAnswer={changeDateOrder} />
       )}
@@ -68,14 +67,16 @@ export function ImportPreviewList({ previewed: { preview, options }, onChangeOpt
         hasHeader={preview.hasHeader}
         onChange={(changes) => changeOptions({ ...options, ...changes })}
       />
-      <SegmentedTabs
-        options={TABS.map((name) => ({
-          value: name,
-          label: t(`transfer.import.tab.${name}`, { total: itemsByTab[name].length }),
-        }))}
-        value={tab}
-        onChange={setChosenTab}
-      />
+      {hasNameColumn && (
+        <SegmentedTabs
+          options={TABS.map((name) => ({
+            value: name,
+            label: t(`transfer.import.tab.${name}`, { total: itemsByTab[name].length }),
+          }))}
+          value={tab}
+          onChange={setChosenTab}
+        />
+      )}
       {tab === 'matched' && matchedRows.length > 0 && (
         <Text variant="caption">{t('transfer.import.matchedHint')}</Text>
       )}
@@ -95,9 +96,11 @@ export function ImportPreviewList({ previewed: { preview, options }, onChangeOpt
       }
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <Text color="secondary" align="center" style={styles.empty}>
-          {t(`transfer.import.empty.${tab}`)}
-        </Text>
+        hasNameColumn ? (
+          <Text color="secondary" align="center" style={styles.empty}>
+            {t(`transfer.import.empty.${tab}`)}
+          </Text>
+        ) : null
       }
     />
   );
