@@ -1,11 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createRequiredContext } from '../hooks/createRequiredContext';
 import { MIN_TOUCH_SIZE, radius, textStyles } from '../theme/tokens';
+import { Icon } from './Icon';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
@@ -40,7 +42,12 @@ export function useSnackbarClearance(height: number): void {
   useFocusEffect(useCallback(() => reserveClearance(height), [height, reserveClearance]));
 }
 
+function renderCloseIcon() {
+  return <Icon name="close" size={18} color="ground" />;
+}
+
 export function SnackbarProvider({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [content, setContent] = useState<(SnackbarContent & { key: number }) | null>(null);
   const [reservations, setReservations] = useState<{ height: number }[]>([]);
@@ -63,6 +70,7 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
     [],
   );
 
+  const hideContent = () => setContent((current) => (current === content ? null : current));
   const bottom = Math.max(insets.bottom, ...reservations.map(({ height }) => height));
   return (
     <SnackbarContext value={controls}>
@@ -80,7 +88,10 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
                 contentStyle: styles.action,
               }
             }
-            onDismiss={() => setContent((current) => (current === content ? null : current))}
+            icon={renderCloseIcon}
+            iconAccessibilityLabel={t('common.hideNotice')}
+            onIconPress={hideContent}
+            onDismiss={hideContent}
             wrapperStyle={styles.wrapper}
             style={styles.snackbar}
           >

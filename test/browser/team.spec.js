@@ -108,6 +108,18 @@ test('the owner sends an invitation again and withdraws it', async ({ openApp, o
   expect((await server.signIn(email)).account.membership).toBeNull();
 });
 
+test('the user hides a snackbar before it times out', async ({ openApp, owner }) => {
+  const { email } = await owner.post('/team/invite', { email: createEmail() });
+  const page = await openApp(owner);
+  await openStudioRow(page, 'Team');
+  await getRow(page, email).click();
+  await getRow(page, 'Send again').click();
+
+  await getButton(page, 'Hide notice').click();
+
+  await expect(page.getByText('Invitation sent')).toBeHidden({ timeout: 1000 });
+});
+
 test('the owner names an assistant', async ({ openApp, owner, server }) => {
   const { account } = await server.createAssistant(owner);
   const page = await openApp(owner);

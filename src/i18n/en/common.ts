@@ -9,6 +9,7 @@ export const common = {
   done: 'Done',
   edit: 'Edit',
   help: 'Help',
+  hideNotice: 'Hide notice',
   gotIt: 'Got it',
   loading: 'Loading',
   moreActions: 'More actions',
@@ -50,7 +51,7 @@ export const common = {
   needsSignIn: {
     title: 'Your sign-in has run out',
     actionMessage: 'This needs a new sign-in. Check-ins and payments work without one.',
-    loadMessage: 'This will load once you sign in again. Nothing is lost.',
+    loadMessage: 'This will load once you sign in again.',
   },
   load: {
     offlineTitle: 'Not on this phone yet',
