@@ -90,6 +90,18 @@ test('touching the trend shows the value of that day', async ({ openApp, owner }
   await expect(page.getByTestId('trend-previous')).toHaveText(/^Sat 7 Mar( 2026)?0$/);
 });
 
+test('a partial last week is a ring and not part of the line', async ({ openApp, owner }) => {
+  await owner.applyWrites(buildPaidSession(MARCH_SESSION_START));
+  const page = await openInsights(openApp, owner);
+  await choosePeriod(page, '2026-03-01', '2026-03-31');
+
+  const chart = page.getByRole('slider', { name: /^Attendance trend/ });
+
+  await expect(chart.locator('circle')).toHaveCount(1);
+  // Three segments join the four whole weeks.
+  await expect(chart.locator('path').last()).toHaveAttribute('d', /^M[^L]+(L[^L]+){3}$/);
+});
+
 test('class history loads its next page and opens an old session', async ({ openApp, owner }) => {
   const laterSessions = times(55, () =>
     writes.buildSession('2026-03-20T09:00:00.000Z', { title: 'Mat Pilates' }),

@@ -22,6 +22,9 @@ export const insights = {
   change: {
     new: 'new',
     none: '–',
+    same: '±0%',
+    up: '{{value, number}}%',
+    down: '{{value, number}}%',
     spoken: {
       new: 'New: the previous period had none',
       none: 'None in either period',
@@ -65,8 +68,8 @@ export const insights = {
     metric: 'Figure to show',
     unit: { day: 'By day', week: 'By week', month: 'By month' },
     hint: '{{unit}}. Touch the chart for a value.',
-    partialHint_one: '{{unit}}, {{count}} day in the last. Touch for a value.',
-    partialHint_other: '{{unit}}, {{count}} days in the last. Touch for a value.',
+    partialHint_one: '{{unit}}; the ring is only {{count}} day. Touch for a value.',
+    partialHint_other: '{{unit}}; the ring is only {{count}} days. Touch for a value.',
     summary: '{{metric}} trend. Highest: {{highest}}. Lowest: {{lowest}}.',
     point: '{{dates}}: {{value}}',
     withDues: '{{total}} with dues',
@@ -126,6 +129,20 @@ export const insights = {
     offline: 'Includes everything taken on this phone. Other phones may have taken more.',
     emptyTitle: 'No money taken on this day',
     emptyMessage: 'Cash and card payments appear here as soon as you record them.',
+    help: {
+      cash: {
+        title: 'Cash to count',
+        text: 'All the cash taken that day: for classes, stamp cards and settled dues. Take your float out before you compare.',
+      },
+      staff: {
+        title: 'Who holds it',
+        text: '“Taken by” shows what each person on the team has to hand over.',
+      },
+      mismatch: {
+        title: 'If it doesn’t add up',
+        text: 'Open a class to check each payment. Another phone’s payments count once it has sent them.',
+      },
+    },
   },
   lapsed: {
     title: 'Not seen lately',

@@ -32,8 +32,7 @@ export function ChangePill({ change, plain = false }: Props) {
   const { t } = useTranslation();
   const direction = getDirection(change);
   const value = typeof change === 'number' ? Math.abs(change) : 0;
-  const label =
-    typeof change === 'number' ? t('insights.percent', { value }) : t(`insights.change.${change}`);
+  const label = t(`insights.change.${direction}`, { value });
   return (
     <View accessible role="img" aria-label={t(`insights.change.spoken.${direction}`, { value })}>
       <Pill label={label} {...APPEARANCES[direction]} style={plain ? styles.plain : styles.pill} />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { LapsedMember } from '../../../domain/api/insights';
 import { LAPSE_RULE } from '../../../domain/insights/lapsedMembers';
 import { getFullName } from '../../../domain/members';
@@ -18,6 +19,7 @@ import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { Text } from '../../components/Text';
 import { joinDetails, useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
+import { space } from '../../theme/tokens';
 import { useGetLapsedMembersQuery } from './insightsApi';
 import { useRefetchAfterSync } from './useRefetchAfterSync';
 
@@ -68,7 +70,9 @@ export function LapsedMembersScreen() {
           refreshControl={<SyncRefreshControl onSynced={load.retry} />}
           ListHeaderComponent={
             members.length > 0 ? (
-              <Text variant="caption">{t('insights.lapsed.rule', LAPSE_RULE)}</Text>
+              <Text color="secondary" style={styles.rule}>
+                {t('insights.lapsed.rule', LAPSE_RULE)}
+              </Text>
             ) : null
           }
           ListEmptyComponent={
@@ -83,3 +87,7 @@ export function LapsedMembersScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  rule: { marginBottom: space.sm },
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { LocalDate } from '../../../domain/records';
 import { addDays } from '../../../domain/time';
 import { EmptyView } from '../../components/EmptyView';
+import { HelpButton } from '../../components/HelpButton';
 import { LoadStatus } from '../../components/LoadStatus';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -19,6 +20,11 @@ import { TakingsSummary } from './TakingsSummary';
 import { useTakings } from './useTakings';
 
 const SYNC_INTERVAL_MS = 5000;
+const HELP_TOPICS = [
+  { name: 'cash', icon: 'cash' },
+  { name: 'staff', icon: 'team' },
+  { name: 'mismatch', icon: 'warning' },
+] as const;
 
 function DayTakings({ date }: { date: LocalDate }) {
   const { t } = useTranslation();
@@ -51,8 +57,14 @@ export function TakingsScreen({ route, navigation }: ScreenProps<'Takings'>) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   useLiveSync(SYNC_INTERVAL_MS);
 
+  const title = t('insights.takings.title');
+  const tips = HELP_TOPICS.map(({ name, icon }) => ({
+    icon,
+    ...t(`insights.takings.help.${name}`, { returnObjects: true }),
+  }));
+
   return (
-    <Screen title={t('insights.takings.title')}>
+    <Screen title={title} actions={<HelpButton title={title} tips={tips} />}>
       <ScrollContent testID="takings">
         <DateStepper
           valueText={formatDay(date)}
