@@ -3,7 +3,7 @@ export const booking = {
     title: 'Online booking',
     switch: 'Take bookings online',
     switchOn: 'Clients can book published sessions.',
-    switchOff: 'Your page lists no sessions. Bookings already made still stand.',
+    switchOff: 'Off. Existing bookings still stand.',
     published_zero: 'No upcoming sessions are published',
     published_one: '{{count}} upcoming session is published',
     published_other: '{{count}} upcoming sessions are published',

@@ -53,10 +53,6 @@ export function BookingSettingsScreen({ navigation }: ScreenProps<'BookingSettin
             value={bookingEnabled}
             onChange={(value) => runOnline(() => updateStudio({ bookingEnabled: value }))}
           />
-        </RowGroup>
-        <LoadStatus {...overviewStatus} offlineMessage={t('booking.link.offline')} />
-        {overview && <LinkPanel url={overview.linkPrefix + slug} />}
-        <RowGroup>
           {overview && (
             <ListRow
               icon="calendarCheck"
@@ -67,6 +63,10 @@ export function BookingSettingsScreen({ navigation }: ScreenProps<'BookingSettin
               onPress={() => navigation.popTo('Tabs', { screen: 'Diary' })}
             />
           )}
+        </RowGroup>
+        <LoadStatus {...overviewStatus} offlineMessage={t('booking.link.offline')} />
+        {overview && <LinkPanel url={overview.linkPrefix + slug} />}
+        <RowGroup>
           <ListRow
             icon="link"
             title={t('booking.slug.label')}

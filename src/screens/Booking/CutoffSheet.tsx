@@ -36,6 +36,7 @@ export function CutoffSheet({ onClose }: { onClose: () => void }) {
         name="bookingCutoffHours"
         label={t('booking.cutoff.label')}
         hint={t('booking.cutoff.hint')}
+        autoFocus
       />
     </Sheet>
   );

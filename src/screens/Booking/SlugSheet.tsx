@@ -56,6 +56,7 @@ export function SlugSheet({ onClose }: { onClose: () => void }) {
         hint={status === 'taken' ? undefined : t(`booking.slug.status.${status}`)}
         autoCapitalize="none"
         autoCorrect={false}
+        autoFocus
         returnKeyType="done"
         onSubmitEditing={() => runAction(saveSlug)}
       />
