@@ -40,6 +40,6 @@ export const errors = {
   unsent_writes: 'Some changes on this phone haven’t been sent yet. Try again once they have.',
   unreadable_file:
     'That file can’t be read. Save it as CSV or as an Excel workbook (.xlsx) without a password.',
-  wrong_code: 'That code is wrong or has expired. Check it, or send a new one.',
+  wrong_code: 'That code is wrong or has expired. Enter it again, or send a new one.',
   wrong_name: 'That isn’t the studio’s name. It may have been changed on another phone.',
 };

@@ -36,7 +36,7 @@ export function EmailStep({ initialEmail, onSent }: Props) {
         control={control}
         name="email"
         label={t('auth.email')}
-        hint={t('auth.emailHint')}
+        hint={initialEmail ? undefined : t('auth.emailHint')}
         autoComplete="email"
         returnKeyType="send"
         onSubmitEditing={sendCode}
