@@ -194,6 +194,21 @@ test('the owner restores replaced cash in a session outside the cached window', 
     .toMatchObject([{ method: 'cash' }]);
 });
 
+test('a double tap on Keep closes one review', async ({ owner, liveClass, openApp }) => {
+  const { sessionId, memberIds } = liveClass;
+  await owner.applyWrites(
+    memberIds.flatMap((memberId) =>
+      ['cash', 'due'].map((method) => writes.buildPaidCheckIn(sessionId, memberId, method)),
+    ),
+  );
+  const page = await openApp(owner);
+  await page.getByRole('button', { name: '3 things need attention' }).click();
+
+  await getButton(page, 'Keep').first().dblclick({ delay: 50 });
+
+  await expect(page.getByTestId('attention-item')).toHaveCount(2);
+});
+
 test('a removed assistant shares the unsent entries and then leaves the studio', async ({
   server,
   owner,

@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Review } from '../../../domain/records';
@@ -7,6 +6,7 @@ import { EmptyView } from '../../components/EmptyView';
 import { HelpButton } from '../../components/HelpButton';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useAppSelector } from '../../store/hooks';
 import { selectOpenReviews, selectRefusedEntries } from '../../store/selectors';
 import type { QueueEntry } from '../../sync/queueEntry';
@@ -27,12 +27,7 @@ type Item = { id: string; heading: string | null } & ({ entry: QueueEntry } | { 
 
 /** True just after `itemCount` changes, when a double tap would land on the card that moved up. */
 function useHasJustChanged(itemCount: number): boolean {
-  const [stableCount, setStableCount] = useState(itemCount);
-  useEffect(() => {
-    const timer = setTimeout(() => setStableCount(itemCount), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [itemCount]);
-  return stableCount !== itemCount;
+  return useDebouncedValue(itemCount, DOUBLE_TAP_MS) !== itemCount;
 }
 
 export function NeedsAttentionScreen() {
