@@ -1,4 +1,5 @@
 import type { AnyRecord } from '../records';
+import { LayeredMap } from './layeredMap';
 import { getIndexKeys, type IndexName } from './recordReader';
 
 type Index = Map<string, AnyRecord[]>;
@@ -25,8 +26,8 @@ export class RecordTable {
   private allRecords: AnyRecord[] | undefined;
 
   constructor(
-    private readonly recordsById = new Map<string, AnyRecord>(),
-    private readonly indexes = new Map<IndexName, Index>(),
+    private readonly recordsById = new LayeredMap<AnyRecord>(),
+    private readonly indexes = new Map<IndexName, LayeredMap<AnyRecord[]>>(),
   ) {}
 
   get(id: string): AnyRecord | undefined {
@@ -34,37 +35,34 @@ export class RecordTable {
   }
 
   list(): readonly AnyRecord[] {
-    this.allRecords ??= [...this.recordsById.values()];
+    this.allRecords ??= this.recordsById.listValues();
     return this.allRecords;
   }
 
   listBy(name: IndexName, key: string): readonly AnyRecord[] {
     let index = this.indexes.get(name);
     if (!index) {
-      index = buildIndex(name, this.recordsById.values());
+      index = new LayeredMap(buildIndex(name, this.list()));
       this.indexes.set(name, index);
     }
     return index.get(key) ?? NO_RECORDS;
   }
 
   applyChanges(changed: readonly AnyRecord[], deletedIds: readonly string[]): RecordTable {
-    const recordsById = new Map(this.recordsById);
-    for (const id of deletedIds) recordsById.delete(id);
-    for (const record of changed) recordsById.set(record.id, record);
+    const edits = new Map<string, AnyRecord | undefined>();
+    for (const id of deletedIds) edits.set(id, undefined);
+    for (const record of changed) edits.set(record.id, record);
 
-    const staleIds = new Set([...deletedIds, ...changed.map((record) => record.id)]);
-    const staleRecords = [...staleIds].flatMap((id) => this.recordsById.get(id) ?? []);
-    const indexes = new Map<IndexName, Index>();
-    for (const [name, previous] of this.indexes) {
-      const index = new Map(previous);
-      const added = buildIndex(name, changed);
-      const affectedKeys = new Set([...buildIndex(name, staleRecords).keys(), ...added.keys()]);
-      for (const key of affectedKeys) {
-        const unchanged = (previous.get(key) ?? []).filter((record) => !staleIds.has(record.id));
-        index.set(key, unchanged.concat(added.get(key) ?? []));
+    const indexes = new Map<IndexName, LayeredMap<AnyRecord[]>>();
+    for (const [name, index] of this.indexes) {
+      const staleRecords = [...edits.keys()].flatMap((id) => this.get(id) ?? []);
+      const groups = buildIndex(name, changed);
+      for (const key of new Set([...buildIndex(name, staleRecords).keys(), ...groups.keys()])) {
+        const unchanged = (index.get(key) ?? []).filter((record) => !edits.has(record.id));
+        groups.set(key, unchanged.concat(groups.get(key) ?? []));
       }
-      indexes.set(name, index);
+      indexes.set(name, index.applyEdits(groups));
     }
-    return new RecordTable(recordsById, indexes);
+    return new RecordTable(this.recordsById.applyEdits(edits), indexes);
   }
 }

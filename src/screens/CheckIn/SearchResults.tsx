@@ -27,6 +27,8 @@ interface Item {
   key: string;
 }
 
+const ROWS_ABOVE_KEYBOARD = 5;
+
 const getSortedMembers = weakMapMemoize(sortMembersByName);
 
 function buildSection(title: string, memberIds: readonly string[]): Item[] {
@@ -68,6 +70,8 @@ export const SearchResults = memo(function SearchResults({ query, rosterIds }: R
         ...buildSection(t('checkIn.search.walkIns'), canEdit ? matches.walkInIds : []),
       ]}
       renderItem={renderItem}
+      initialNumToRender={ROWS_ABOVE_KEYBOARD}
+      maxToRenderPerBatch={ROWS_ABOVE_KEYBOARD}
       contentContainerStyle={rosterListStyles.content}
       ListEmptyComponent={
         canEdit ? null : <EmptyView icon="search" title={t('common.noMatches')} />

@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { getRosterEntry } from '../../../domain/checkIn/roster';
 import { hasSameState } from '../../../domain/checkIn/undo';
+import { ACTION_BAR_HEIGHT } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
+import { useSnackbarClearance } from '../../components/SnackbarProvider';
 import { Text } from '../../components/Text';
+import { useBottomInset } from '../../components/useBottomInset';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../store/hooks';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -13,11 +16,14 @@ import { space } from '../../theme/tokens';
 import { useCheckIn, useUndo } from './checkInContext';
 import { describeAction } from './describeAction';
 
+const BAR_HEIGHT = 48;
+
 /** A snackbar with its own permanent space below the list, so it covers and moves nothing. */
 export function UndoBar() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
+  useSnackbarClearance(useBottomInset() + ACTION_BAR_HEIGHT + BAR_HEIGHT);
   const { session, canEdit, isOwner } = useCheckIn();
   const { lastAction, undoAction } = useUndo();
   // A card sale, a settlement or another phone can supersede the action.
@@ -63,6 +69,6 @@ export function UndoBar() {
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 48, paddingLeft: space.lg, paddingRight: space.sm },
+  bar: { minHeight: BAR_HEIGHT, paddingLeft: space.lg, paddingRight: space.sm },
   message: { flex: 1 },
 });
