@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
+import { isRunningOut } from './cards/status';
 import { searchMembers, sortMembersByName } from './members';
 import type { Instant, Member, Money } from './records';
-import { isLowOnStamps } from './stampCards';
 import type { RecordReader } from './store/recordReader';
 
 export const MEMBER_FILTERS = ['active', 'owing', 'lowOnStamps', 'archived'] as const;
@@ -17,7 +17,7 @@ export function buildDirectory(records: RecordReader, now: Instant): MemberDirec
     active,
     // Archiving keeps a member's dues, so archived members are listed here too.
     owing: members.filter((member) => member.dueBalance > 0),
-    lowOnStamps: active.filter(({ id }) => isLowOnStamps(records.listBy('cardsByMember', id), now)),
+    lowOnStamps: active.filter(({ id }) => isRunningOut(records, id, now)),
     archived: members.filter((member) => member.archived),
   };
 }

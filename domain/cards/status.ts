@@ -11,7 +11,7 @@ import {
   LOW_STAMP_COUNT,
 } from '../stampCards';
 import type { RecordReader } from '../store/recordReader';
-import { DAY_MS } from '../time';
+import { addMilliseconds, DAY_MS } from '../time';
 
 export const EXPIRY_WARNING_DAYS = 14;
 
@@ -50,11 +50,31 @@ export function countStampSlots(card: CardState): number {
   return Math.max(card.total, usedBeforeImport + card.usedCount + card.remaining);
 }
 
+/** Whether the card's last stamp went recently, so that its holder is still likely to come. */
+function isRecentlyUsedUp(records: RecordReader, card: StampCard, now: Instant): boolean {
+  if (card.remaining > 0 || card.voidedAt !== null) return false;
+  const since = addMilliseconds(now, -EXPIRY_WARNING_DAYS * DAY_MS);
+  return records
+    .listBy('eventsByCard', card.id)
+    .some(({ type, at }) => type === 'use' && at >= since);
+}
+
+/** Whether the member has few stamps left, or has recently used their last one. */
+export function isRunningOut(records: RecordReader, memberId: string, now: Instant): boolean {
+  const cards = records.listBy('cardsByMember', memberId);
+  if (countUsableStamps(cards, now) > 0) return isLowOnStamps(cards, now);
+  return cards.some((card) => isRecentlyUsedUp(records, card, now));
+}
+
 function needsRenewal(records: RecordReader, card: StampCard, now: Instant): boolean {
-  if (!isCardUsable(card, now) || records.get('members', card.memberId)?.archived) return false;
+  if (records.get('members', card.memberId)?.archived) return false;
+  if (!isCardUsable(card, now)) {
+    const stampCount = countUsableStamps(records.listBy('cardsByMember', card.memberId), now);
+    return stampCount === 0 && isRecentlyUsedUp(records, card, now);
+  }
   if (isExpiringSoon(card, now)) return true;
   // A member who has already bought the next card is not running out.
-  return isRunningLow(card) && isLowOnStamps(records.listBy('cardsByMember', card.memberId), now);
+  return isRunningLow(card) && isRunningOut(records, card.memberId, now);
 }
 
 /** Lists the cards that are running low or expiring soon, fewest stamps first. */

@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import type { z } from 'zod';
+import { getRosterEntry } from '../../checkIn/roster';
 import { listUnpaidClasses } from '../../cards/sales';
 import { isCoveredBySettlement } from '../../dues';
 import { deriveId } from '../../ids';
@@ -68,7 +69,7 @@ function stampSession(
   const attendance = markAttendance(context, {
     sessionId: session.id,
     memberId,
-    source: 'roster',
+    source: getRosterEntry(context.draft, session, memberId)?.source ?? 'walkin',
     attended: true,
   });
   setClassPayment(context, attendance, { method: 'stamp', amount: 0 }, seenPaymentId ?? null);
