@@ -150,7 +150,8 @@ export const checkIn = {
   namesAndMore: '{{names}} and {{count}} more',
   summary: {
     attended: 'Attended',
-    taken: 'Taken',
+    taken: 'Class fees taken',
+    takings: 'Day’s takings, with card sales and dues',
     absent: 'Booked but absent',
     blank: 'No payment',
     method: { cash: 'Cash', card: 'Card', stamp: 'Stamps', free: 'Free', due: 'Due' },

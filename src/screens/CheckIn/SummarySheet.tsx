@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { buildCloseWrite } from '../../../domain/checkIn/attendanceWrites';
@@ -30,7 +31,8 @@ function Figure({ label, value }: { label: string; value: string | number }) {
 
 export function SummarySheet({ session, onClose }: { session: Session; onClose: () => void }) {
   const { t } = useTranslation();
-  const { formatMoney, formatDateTime } = useFormat();
+  const { formatMoney, formatDateTime, toDate } = useFormat();
+  const navigation = useNavigation();
   const isOwner = useIsOwner();
   const submitWrite = useSubmitWrite();
   const { attendedCount, byMethod, taken, outstanding } = useRecords((records) =>
@@ -41,6 +43,11 @@ export function SummarySheet({ session, onClose }: { session: Session; onClose: 
   const settled = byMethod.due.amount - outstanding;
   const describePeople = (count: number) =>
     count > 0 ? t('checkIn.summary.people', { count }) : '';
+
+  function openTakings() {
+    onClose();
+    navigation.navigate('Takings', { date: toDate(session.startsAt) });
+  }
 
   const footer = (
     <Row>
@@ -118,6 +125,14 @@ export function SummarySheet({ session, onClose }: { session: Session; onClose: 
           value={absentMembers.length}
         />
       </View>
+      {isOwner && (
+        <Button
+          variant="text"
+          icon="cash"
+          label={t('checkIn.summary.takings')}
+          onPress={openTakings}
+        />
+      )}
     </Sheet>
   );
 }
