@@ -13,6 +13,7 @@ export function CardList<Item>({ hasAddButton, ...listProps }: Props<Item>) {
     <FlatList
       refreshControl={<SyncRefreshControl />}
       windowSize={5}
+      automaticallyAdjustKeyboardInsets
       onScrollBeginDrag={() => Keyboard.dismiss()}
       {...useScrollProps(space.sm, hasAddButton)}
       {...listProps}

@@ -18,7 +18,6 @@ import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
 import { ChartLineUpIcon } from 'phosphor-react-native/src/icons/ChartLineUp';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
-import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdown';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
@@ -42,7 +41,6 @@ import { LinkSimpleIcon } from 'phosphor-react-native/src/icons/LinkSimple';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
-import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import { MoneyIcon } from 'phosphor-react-native/src/icons/Money';
 import { NoteIcon } from 'phosphor-react-native/src/icons/Note';
 import { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';
@@ -56,7 +54,6 @@ import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
 import { QuestionIcon } from 'phosphor-react-native/src/icons/Question';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
-import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
@@ -120,12 +117,10 @@ export const GLYPHS = {
   members: UsersIcon,
   menu: DotsThreeVerticalIcon,
   merge: ArrowsMergeIcon,
-  minus: MinusIcon,
   more: DotsThreeIcon,
   next: CaretRightIcon,
   note: NoteIcon,
   offline: CloudSlashIcon,
-  paste: ClipboardTextIcon,
   phone: PhoneIcon,
   plan: SparkleIcon,
   previous: CaretLeftIcon,
@@ -140,7 +135,6 @@ export const GLYPHS = {
   signOut: SignOutIcon,
   stamp: StampIcon,
   stampCard: TicketIcon,
-  stamped: SealCheckIcon,
   storefront: StorefrontIcon,
   studio: GearSixIcon,
   sync: ArrowsClockwiseIcon,

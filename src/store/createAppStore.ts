@@ -30,5 +30,3 @@ export function createAppStore(dependencies: StoreDependencies) {
     devTools: false,
   });
 }
-
-export type AppStore = ReturnType<typeof createAppStore>;

@@ -86,10 +86,7 @@ test('acceptance: a due of £8 turns the chip red and shows on the profile', asy
   await expect(page.getByText('£8.00 due')).toBeVisible();
 });
 
-test('acceptance: a stamp check-in leaves 9 of 10 and one use event', async ({
-  owner,
-  openApp,
-}) => {
+test('a stamp check-in leaves 9 of 10 and one use event', async ({ owner, openApp }) => {
   const { memberIds } = await createClass(owner, [BEN]);
   await owner.applyWrite(buildCardSale(memberIds[0]));
   const page = await openSession(await openApp(owner));
@@ -100,10 +97,7 @@ test('acceptance: a stamp check-in leaves 9 of 10 and one use event', async ({
   await expect.poll(() => fetchEventTypes(owner)).toEqual(['purchase', 'use']);
 });
 
-test('acceptance: un-attending returns the stamp and adds a refund event', async ({
-  owner,
-  openApp,
-}) => {
+test('un-attending returns the stamp and adds a refund event', async ({ owner, openApp }) => {
   const { sessionId, memberIds } = await createClass(owner, [BEN]);
   await owner.applyWrite(buildCardSale(memberIds[0], { stampSessionId: sessionId }));
   const page = await openSession(await openApp(owner));

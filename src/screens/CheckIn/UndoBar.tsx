@@ -1,6 +1,6 @@
-import { useDeferredValue, useEffect } from 'react';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { getRosterEntry } from '../../../domain/checkIn/roster';
 import { hasSameState } from '../../../domain/checkIn/undo';
 import { ACTION_BAR_HEIGHT } from '../../components/ActionBar';
@@ -9,6 +9,7 @@ import { Row } from '../../components/Row';
 import { useSnackbarClearance } from '../../components/SnackbarProvider';
 import { Text } from '../../components/Text';
 import { useBottomInset } from '../../components/useBottomInset';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../store/hooks';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -39,10 +40,7 @@ export function UndoBar() {
       ? describeAction(lastAction, isOwner, t, format)
       : null;
 
-  useEffect(() => {
-    // iOS has no live regions.
-    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!canEdit && !message) return null;
   return (

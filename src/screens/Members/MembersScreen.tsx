@@ -4,10 +4,9 @@ import { AddButton } from '../../components/AddButton';
 import { Button } from '../../components/Button';
 import { HelpButton } from '../../components/HelpButton';
 import { Screen } from '../../components/Screen';
-import { useIsOwner } from '../../store/hooks';
+import { useAppSelector, useIsOwner } from '../../store/hooks';
 import { NoMembersView } from './list/EmptyMemberList';
 import { MemberList } from './list/MemberList';
-import { useFocusedRecords } from './list/useFocusedRecords';
 
 const HELP_TOPICS = [
   { key: 'find', icon: 'search', isOwnerOnly: false },
@@ -20,7 +19,7 @@ export function MembersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwner = useIsOwner();
-  const records = useFocusedRecords();
+  const records = useAppSelector((state) => state.data.view);
   const hasMembers = records.list('members').length > 0;
   // The empty state has its own buttons for adding and importing.
   const hasOwnerButtons = isOwner && hasMembers;
