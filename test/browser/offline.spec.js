@@ -52,7 +52,7 @@ test('acceptance: three check-ins in flight mode are pending, then reach a secon
   await expectAccessible(page);
 
   await page.context().setOffline(false);
-  await expect(page.getByText(/pending|Offline/).filter({ visible: true })).toHaveCount(0);
+  await expect(getVisibleText(page, /pending|Offline/).filter({ visible: true })).toHaveCount(0);
   await expect(secondPage.getByText('3 of 12 in')).toBeVisible();
 });
 
@@ -73,10 +73,14 @@ test('pending check-ins survive a reload while the API is unreachable', async ({
   await expect(getVisibleText(page, 'Offline · 3 pending')).toBeVisible();
 
   await page.unrouteAll();
-  await expect(page.getByText(/pending|Offline/).filter({ visible: true })).toHaveCount(0, {
+  await expect(getVisibleText(page, /pending|Offline/).filter({ visible: true })).toHaveCount(0, {
     timeout: 40_000,
   });
   await expect(secondPage.getByText('3 of 12 in')).toBeVisible();
+
+  // The Diary gets no store updates while it is hidden.
+  await getButton(page, 'Back').click();
+  await expect(page.getByText(/pending|Offline/)).toHaveCount(0);
 });
 
 test('the class goes on after a 401, and a new sign-in sends it', async ({
@@ -141,7 +145,7 @@ test('the retry snackbar is dismissed when the write is sent', async ({
   await page.getByText('Sending failed').waitFor();
 
   await page.unrouteAll();
-  await expect(page.getByText(/pending|Offline/).filter({ visible: true })).toHaveCount(0);
+  await expect(getVisibleText(page, /pending|Offline/).filter({ visible: true })).toHaveCount(0);
 
   // The timeout is shorter than the snackbar's own duration.
   await expect(page.getByText('Sending failed')).toBeHidden({ timeout: 1000 });
