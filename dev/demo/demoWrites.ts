@@ -23,6 +23,9 @@ import { DEMO_CLASSES, DEMO_NAMES, DEMO_NOTES, DEMO_STUDIO } from './demoData';
 const PAST_WEEK_COUNT = 10;
 const REGULAR_COUNT = 9;
 const USUAL_METHODS: PaymentMethod[] = ['stamp', 'stamp', 'cash', 'cash', 'card', 'card'];
+/** Replaces the usual method: by position in the live class, and at random in past ones. */
+const EXCEPTIONS: Record<number, PaymentMethod> = { 2: 'due', 4: 'free' };
+const EXCEPTION_ODDS = 35;
 const { timeZone } = DEMO_STUDIO;
 
 function createMembers() {
@@ -78,7 +81,7 @@ function createClasses(members: DemoMember[], now: Instant) {
 
 /** Returns ten weeks of a studio's history as writes, ending in a class that is on at `now`. */
 export function createDemoWrites(studioId: string, now: Instant): DatedRequest[] {
-  const getRandom = createRandom('demo');
+  const getRandom = createRandom('willow');
   const members = createMembers();
   const classes = createClasses(members, now);
   const sessions = sortBy(
@@ -110,10 +113,10 @@ export function createDemoWrites(studioId: string, now: Instant): DatedRequest[]
         ? getRandom() < 0.85 && addMilliseconds(at, member.absentDays * DAY_MS) < now
         : index % 2 === 0,
     );
-    for (const member of attendees) {
+    for (const [index, member] of attendees.entries()) {
       const memberId = member.request.docId;
-      const roll = getRandom();
-      const method = roll < 0.03 ? 'due' : roll < 0.05 ? 'free' : member.usualMethod;
+      const exception = EXCEPTIONS[isOver ? Math.floor(getRandom() * EXCEPTION_ODDS) : index];
+      const method = exception ?? member.usualMethod;
       if (method === 'stamp' && member.stampsLeft === 0) {
         const sale = {
           templateId: cardTemplate.docId,
