@@ -7,12 +7,14 @@ import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
-interface Props {
+interface Props<Topic extends string> {
   title: string;
-  tips: readonly { icon: IconName; title: string; text: string }[];
+  /** The topics to show, in order, each with its icon. */
+  topics: Partial<Record<Topic, IconName>>;
+  texts: Record<NoInfer<Topic>, { title: string; text: string }>;
 }
 
-export function HelpButton({ title, tips }: Props) {
+export function HelpButton<Topic extends string>({ title, topics, texts }: Props<Topic>) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = () => setIsOpen(false);
@@ -22,8 +24,13 @@ export function HelpButton({ title, tips }: Props) {
       {isOpen && (
         <Sheet title={title} onClose={closeSheet}>
           <View>
-            {tips.map((tip) => (
-              <ListRow key={tip.title} icon={tip.icon} title={tip.title} subtitle={tip.text} />
+            {(Object.keys(topics) as Topic[]).map((topic) => (
+              <ListRow
+                key={topic}
+                icon={topics[topic]}
+                title={texts[topic].title}
+                subtitle={texts[topic].text}
+              />
             ))}
           </View>
           <Button variant="tonal" label={t('common.gotIt')} onPress={closeSheet} />

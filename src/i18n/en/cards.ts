@@ -178,14 +178,21 @@ export const cards = {
   },
   help: {
     title: 'About stamp cards',
-    activityTitle: 'Every stamp is listed',
-    activityText: 'Each line shows the class, who recorded it and how many stamps were left.',
-    orderTitle: 'The earliest expiry goes first',
-    orderText: 'With several cards, a check-in stamps the one that expires first.',
-    refundTitle: 'Undoing gives the stamp back',
-    refundText: 'Un-attend someone or change how they paid, and the stamp returns to its card.',
-    legacyTitle: 'Legacy cards',
-    legacyText:
-      'They start from the balance that was entered. Older entries are listed, not counted.',
+    activity: {
+      title: 'Every stamp is listed',
+      text: 'Each line shows the class, who recorded it and how many stamps were left.',
+    },
+    order: {
+      title: 'The earliest expiry goes first',
+      text: 'With several cards, a check-in stamps the one that expires first.',
+    },
+    refund: {
+      title: 'Undoing gives the stamp back',
+      text: 'Un-attend someone or change how they paid, and the stamp returns to its card.',
+    },
+    legacy: {
+      title: 'Legacy cards',
+      text: 'They start from the balance that was entered. Older entries are listed, not counted.',
+    },
   },
 };

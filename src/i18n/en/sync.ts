@@ -69,14 +69,18 @@ export const sync = {
     refusedHeading: 'Not saved',
     reviewHeading: 'To review',
     help: {
-      refusedTitle: 'Not saved',
-      refusedText:
-        'Something changed on another phone before your entry arrived. Retry once that is put right, or discard the entry. It holds nothing else up.',
-      reviewTitle: 'To review',
-      reviewText:
-        'When two phones disagree, the entry that arrives last wins. The owner is shown any money or stamp that this affects.',
-      offlineTitle: 'No signal',
-      offlineText: 'Entries wait on this phone, and are sent when the app is open and back online.',
+      refused: {
+        title: 'Not saved',
+        text: 'Something changed on another phone before your entry arrived. Retry once that is put right, or discard the entry. It holds nothing else up.',
+      },
+      review: {
+        title: 'To review',
+        text: 'When two phones disagree, the entry that arrives last wins. The owner is shown any money or stamp that this affects.',
+      },
+      offline: {
+        title: 'No signal',
+        text: 'Entries wait on this phone, and are sent when the app is open and back online.',
+      },
     },
   },
   refused: {

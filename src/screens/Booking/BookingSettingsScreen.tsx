@@ -17,11 +17,7 @@ import { LinkPanel } from './LinkPanel';
 import { SlugSheet } from './SlugSheet';
 import { useUpdateStudio } from './useUpdateStudio';
 
-const HELP_TIPS = [
-  { key: 'publish', icon: 'booking' },
-  { key: 'roster', icon: 'members' },
-  { key: 'mail', icon: 'email' },
-] as const;
+const HELP_TOPICS = { publish: 'booking', roster: 'members', mail: 'email' } as const;
 
 export function BookingSettingsScreen({ navigation }: ScreenProps<'BookingSettings'>) {
   const { t } = useTranslation();
@@ -36,14 +32,18 @@ export function BookingSettingsScreen({ navigation }: ScreenProps<'BookingSettin
   const closeSheet = () => setOpenSheet(null);
 
   const title = t('booking.settings.title');
-  const tips = HELP_TIPS.map(({ key, icon }) => ({
-    icon,
-    title: t(`booking.settings.help.${key}.title`),
-    text: t(`booking.settings.help.${key}.text`),
-  }));
 
   return (
-    <Screen title={title} actions={<HelpButton title={title} tips={tips} />}>
+    <Screen
+      title={title}
+      actions={
+        <HelpButton
+          title={title}
+          topics={HELP_TOPICS}
+          texts={t('booking.settings.help', { returnObjects: true })}
+        />
+      }
+    >
       <ScrollContent>
         <RowGroup>
           <SwitchRow

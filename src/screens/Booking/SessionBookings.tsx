@@ -15,10 +15,7 @@ import { BookingRow } from './BookingRow';
 import { BookMemberSheet } from './BookMemberSheet';
 import { PlacesPanel } from './PlacesPanel';
 
-const HELP_TIPS = [
-  { key: 'hold', icon: 'calendarCheck' },
-  { key: 'mail', icon: 'email' },
-] as const;
+const HELP_TOPICS = { hold: 'calendarCheck', mail: 'email' } as const;
 
 export function SessionBookings({ session }: { session: Session }) {
   const { t } = useTranslation();
@@ -31,17 +28,18 @@ export function SessionBookings({ session }: { session: Session }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const title = t('booking.session.title');
-  const tips = HELP_TIPS.map(({ key, icon }) => ({
-    icon,
-    title: t(`booking.session.help.${key}.title`),
-    text: t(`booking.session.help.${key}.text`),
-  }));
 
   return (
     <Screen
       title={title}
       subtitle={joinDetails(formatDateTime(session.startsAt), session.title)}
-      actions={<HelpButton title={title} tips={tips} />}
+      actions={
+        <HelpButton
+          title={title}
+          topics={HELP_TOPICS}
+          texts={t('booking.session.help', { returnObjects: true })}
+        />
+      }
       footer={
         canBook && (
           <Button

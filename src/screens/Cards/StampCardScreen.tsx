@@ -14,12 +14,12 @@ import { CardFace } from './face/CardFace';
 import { useCardText } from './useCardText';
 import { useMemberName } from './useMemberName';
 
-const HELP_TOPICS = [
-  { topic: 'activity', icon: 'history' },
-  { topic: 'order', icon: 'expiry' },
-  { topic: 'refund', icon: 'undo' },
-  { topic: 'legacy', icon: 'stampCard' },
-] as const;
+const HELP_TOPICS = {
+  activity: 'history',
+  order: 'expiry',
+  refund: 'undo',
+  legacy: 'stampCard',
+} as const;
 
 /** Loads a card that is not cached. It stays mounted only if the server has no such card. */
 function MissingCard({ cardId }: { cardId: string }) {
@@ -42,11 +42,6 @@ export function StampCardScreen({ navigation, route }: ScreenProps<'StampCard'>)
   const { describeOrigin } = useCardText();
   const card = useRecords((records) => records.get('stampCards', cardId));
   const memberName = useMemberName(card?.memberId ?? null);
-  const tips = HELP_TOPICS.map(({ topic, icon }) => ({
-    icon,
-    title: t(`cards.help.${topic}Title`),
-    text: t(`cards.help.${topic}Text`),
-  }));
 
   return (
     <Screen
@@ -63,7 +58,11 @@ export function StampCardScreen({ navigation, route }: ScreenProps<'StampCard'>)
               }
             />
           )}
-          <HelpButton title={t('cards.help.title')} tips={tips} />
+          <HelpButton
+            title={t('cards.help.title')}
+            topics={HELP_TOPICS}
+            texts={t('cards.help', { returnObjects: true })}
+          />
         </>
       }
     >

@@ -9,13 +9,13 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { useExport } from '../Transfer/useExport';
 
-const HELP_TOPICS = [
-  { name: 'revenue', icon: 'cash' },
-  { name: 'stamps', icon: 'stamp' },
-  { name: 'fill', icon: 'members' },
-  { name: 'comparison', icon: 'trendUp' },
-  { name: 'export', icon: 'share' },
-] as const;
+const HELP_TOPICS = {
+  revenue: 'cash',
+  stamps: 'stamp',
+  fill: 'members',
+  comparison: 'trendUp',
+  export: 'share',
+} as const;
 
 export const InsightsActions = memo(function InsightsActions({ range }: { range: DateRange }) {
   const { t } = useTranslation();
@@ -44,11 +44,8 @@ export const InsightsActions = memo(function InsightsActions({ range }: { range:
       )}
       <HelpButton
         title={t('insights.help.title')}
-        tips={HELP_TOPICS.map(({ name, icon }) => ({
-          icon,
-          title: t(`insights.help.${name}.title`),
-          text: t(`insights.help.${name}.text`),
-        }))}
+        topics={HELP_TOPICS}
+        texts={t('insights.help', { returnObjects: true })}
       />
     </>
   );

@@ -20,11 +20,7 @@ import { TakingsSummary } from './TakingsSummary';
 import { useTakings } from './useTakings';
 
 const SYNC_INTERVAL_MS = 5000;
-const HELP_TOPICS = [
-  { name: 'cash', icon: 'cash' },
-  { name: 'staff', icon: 'team' },
-  { name: 'mismatch', icon: 'warning' },
-] as const;
+const HELP_TOPICS = { cash: 'cash', staff: 'team', mismatch: 'warning' } as const;
 
 function DayTakings({ date }: { date: LocalDate }) {
   const { t } = useTranslation();
@@ -58,13 +54,18 @@ export function TakingsScreen({ route, navigation }: ScreenProps<'Takings'>) {
   useLiveSync(SYNC_INTERVAL_MS);
 
   const title = t('insights.takings.title');
-  const tips = HELP_TOPICS.map(({ name, icon }) => ({
-    icon,
-    ...t(`insights.takings.help.${name}`, { returnObjects: true }),
-  }));
 
   return (
-    <Screen title={title} actions={<HelpButton title={title} tips={tips} />}>
+    <Screen
+      title={title}
+      actions={
+        <HelpButton
+          title={title}
+          topics={HELP_TOPICS}
+          texts={t('insights.takings.help', { returnObjects: true })}
+        />
+      }
+    >
       <ScrollContent testID="takings">
         <DateStepper
           valueText={formatDay(date)}

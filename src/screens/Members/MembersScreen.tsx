@@ -8,12 +8,8 @@ import { useAppSelector, useIsOwner } from '../../store/hooks';
 import { NoMembersView } from './list/EmptyMemberList';
 import { MemberList } from './list/MemberList';
 
-const HELP_TOPICS = [
-  { key: 'find', icon: 'search', isOwnerOnly: false },
-  { key: 'dues', icon: 'due', isOwnerOnly: false },
-  { key: 'settle', icon: 'settle', isOwnerOnly: true },
-  { key: 'tidy', icon: 'archive', isOwnerOnly: true },
-] as const;
+const STAFF_TOPICS = { find: 'search', dues: 'due' } as const;
+const OWNER_TOPICS = { ...STAFF_TOPICS, settle: 'settle', tidy: 'archive' } as const;
 
 export function MembersScreen() {
   const { t } = useTranslation();
@@ -23,13 +19,6 @@ export function MembersScreen() {
   const hasMembers = records.list('members').length > 0;
   // The empty state has its own buttons for adding and importing.
   const hasOwnerButtons = isOwner && hasMembers;
-  const tips = HELP_TOPICS.filter(({ isOwnerOnly }) => isOwner || !isOwnerOnly).map(
-    ({ key, icon }) => ({
-      icon,
-      title: t(`members.help.${key}.title`),
-      text: t(`members.help.${key}.text`),
-    }),
-  );
 
   return (
     <Screen
@@ -44,7 +33,11 @@ export function MembersScreen() {
               onPress={() => navigation.navigate('ImportMembers')}
             />
           )}
-          <HelpButton title={t('members.help.title')} tips={tips} />
+          <HelpButton
+            title={t('members.help.title')}
+            topics={isOwner ? OWNER_TOPICS : STAFF_TOPICS}
+            texts={t('members.help', { returnObjects: true })}
+          />
         </>
       }
     >

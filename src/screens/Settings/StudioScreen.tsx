@@ -13,20 +13,18 @@ import { ManagementSection } from './ManagementSection';
 import { RemindersSection } from './RemindersSection';
 import { StudioPanel } from './StudioPanel';
 
+const PHONE_TOPICS = { phone: 'appearance', lostPhone: 'devices' } as const;
+const OWNER_TOPICS = { studio: 'storefront', ...PHONE_TOPICS } as const;
+const ASSISTANT_TOPICS = { assistant: 'storefront', ...PHONE_TOPICS } as const;
+
 function StudioHelp() {
   const { t } = useTranslation();
-  const topics = [
-    { name: useIsOwner() ? 'studio' : 'assistant', icon: 'storefront' },
-    { name: 'phone', icon: 'appearance' },
-    { name: 'lostPhone', icon: 'devices' },
-  ] as const;
+  const isOwner = useIsOwner();
   return (
     <HelpButton
       title={t('settings.help.title')}
-      tips={topics.map(({ name, icon }) => ({
-        icon,
-        ...t(`settings.help.${name}`, { returnObjects: true }),
-      }))}
+      topics={isOwner ? OWNER_TOPICS : ASSISTANT_TOPICS}
+      texts={t('settings.help', { returnObjects: true })}
     />
   );
 }

@@ -17,11 +17,7 @@ import { StaffRow } from './StaffRow';
 
 const SYNC_INTERVAL_MS = 3000;
 const LISTED_STATUSES = ['active', 'invited'] as const;
-const HELP_TOPICS = [
-  { name: 'allowed', icon: 'checkCircle' },
-  { name: 'denied', icon: 'lock' },
-  { name: 'joining', icon: 'storefront' },
-] as const;
+const HELP_TOPICS = { allowed: 'checkCircle', denied: 'lock', joining: 'storefront' } as const;
 
 function listTeam(records: RecordReader): StaffMember[] {
   const team = records.list('staff').filter((staff) => staff.status !== 'removed');
@@ -35,10 +31,6 @@ export function TeamScreen() {
   const [isInviting, setIsInviting] = useState(false);
   useLiveSync(SYNC_INTERVAL_MS);
 
-  const tips = HELP_TOPICS.map(({ name, icon }) => ({
-    icon,
-    ...t(`settings.team.help.${name}`, { returnObjects: true }),
-  }));
   const sections = LISTED_STATUSES.map((status) => ({
     status,
     staffList: team.filter((staff) => staff.status === status),
@@ -47,7 +39,13 @@ export function TeamScreen() {
   return (
     <Screen
       title={t('settings.team.title')}
-      actions={<HelpButton title={t('settings.team.help.title')} tips={tips} />}
+      actions={
+        <HelpButton
+          title={t('settings.team.help.title')}
+          topics={HELP_TOPICS}
+          texts={t('settings.team.help', { returnObjects: true })}
+        />
+      }
       footer={
         <Button
           fill

@@ -17,11 +17,7 @@ import { ReviewCard } from './ReviewCard';
 
 const DOUBLE_TAP_MS = 400;
 
-const HELP_TOPICS = [
-  ['refused', 'warning'],
-  ['review', 'devices'],
-  ['offline', 'offline'],
-] as const;
+const HELP_TOPICS = { refused: 'warning', review: 'devices', offline: 'offline' } as const;
 
 type Item = { id: string; heading: string | null } & ({ entry: QueueEntry } | { review: Review });
 
@@ -49,15 +45,19 @@ export function NeedsAttentionScreen() {
     })),
   ];
   const hasJustChanged = useHasJustChanged(items.length);
-  const tips = HELP_TOPICS.map(([topic, icon]) => ({
-    icon,
-    title: t(`sync.attention.help.${topic}Title`),
-    text: t(`sync.attention.help.${topic}Text`),
-  }));
 
   const title = t('sync.attention.title');
   return (
-    <Screen title={title} actions={<HelpButton title={title} tips={tips} />}>
+    <Screen
+      title={title}
+      actions={
+        <HelpButton
+          title={title}
+          topics={HELP_TOPICS}
+          texts={t('sync.attention.help', { returnObjects: true })}
+        />
+      }
+    >
       <CardList
         data={items}
         initialNumToRender={3}

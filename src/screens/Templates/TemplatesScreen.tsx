@@ -11,12 +11,12 @@ import { ClassTemplateList } from './ClassTemplateList';
 
 const TABS = ['classes', 'stampCards'] as const;
 
-const TIPS = [
-  ['classes', 'templates'],
-  ['schedule', 'calendarAdd'],
-  ['regulars', 'members'],
-  ['stampCards', 'stampCard'],
-] as const;
+const HELP_TOPICS = {
+  classes: 'templates',
+  schedule: 'calendarAdd',
+  regulars: 'members',
+  stampCards: 'stampCard',
+} as const;
 
 export function TemplatesScreen({
   route,
@@ -24,14 +24,16 @@ export function TemplatesScreen({
 }: BottomTabScreenProps<TabRoutes, 'Templates'>) {
   const { t } = useTranslation();
   const tab = route.params?.tab ?? 'classes';
-  const tips = TIPS.map(([key, icon]) => ({
-    icon,
-    ...t(`templates.help.${key}`, { returnObjects: true }),
-  }));
   return (
     <Screen
       title={t('common.tab.Templates')}
-      actions={<HelpButton title={t('templates.help.title')} tips={tips} />}
+      actions={
+        <HelpButton
+          title={t('templates.help.title')}
+          topics={HELP_TOPICS}
+          texts={t('templates.help', { returnObjects: true })}
+        />
+      }
     >
       <View style={styles.tabs}>
         <SegmentedTabs
