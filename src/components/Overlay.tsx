@@ -26,6 +26,7 @@ import { useTapLock } from '../hooks/useTapLock';
 import { useTheme } from '../theme/ThemeProvider';
 import { MOTION_DURATION_MS, space } from '../theme/tokens';
 import { Fill } from './Row';
+import { useDismissSnackbar } from './SnackbarProvider';
 
 const SLIDE_DISTANCE = 48;
 
@@ -132,7 +133,12 @@ function OverlayContent({ label, position, onClose, style, children }: Props) {
 export function Overlay(props: Props) {
   // The portal's host is above the studio's provider, so the value is provided again inside it.
   const studio = useContext(StudioContext);
-  useEffect(() => Keyboard.dismiss(), []);
+  const dismissSnackbar = useDismissSnackbar();
+  // Both would cover the overlay's buttons.
+  useEffect(() => {
+    Keyboard.dismiss();
+    dismissSnackbar();
+  }, [dismissSnackbar]);
   return (
     <Portal>
       <StudioContext value={studio}>

@@ -19,8 +19,8 @@ export interface SnackbarContent {
 
 interface SnackbarControls {
   showSnackbar: (content: SnackbarContent) => void;
-  /** Does nothing if another message has replaced `message`. */
-  dismissSnackbar: (message: string) => void;
+  /** Dismisses the snackbar if it shows `message`, or in any case if `message` is omitted. */
+  dismissSnackbar: (message?: string) => void;
   /** Returns a function that releases the reservation. */
   reserveClearance: (height: number) => () => void;
 }
@@ -60,7 +60,9 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
         if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(next.message);
       },
       dismissSnackbar: (message) =>
-        setContent((current) => (current?.message === message ? null : current)),
+        setContent((current) =>
+          message === undefined || current?.message === message ? null : current,
+        ),
       reserveClearance: (height) => {
         const reservation = { height };
         setReservations((current) => [...current, reservation]);

@@ -6,6 +6,7 @@ import { SIGN_IN_CODE_LENGTH } from '../../../domain/api/account';
 import { parseCodeInput } from '../../../domain/signInCode';
 import { Fill, Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, space } from '../../theme/tokens';
 
@@ -18,6 +19,7 @@ interface Props {
 /** One real input lies over the digit boxes, so that paste, autofill and screen readers work. */
 export function CodeField({ code, errorText, onChange }: Props) {
   const { t } = useTranslation();
+  useAnnouncement(errorText);
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxColors = {
