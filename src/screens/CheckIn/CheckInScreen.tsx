@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isInRange } from '../../../domain/time';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
 import { LoadStatus } from '../../components/LoadStatus';
 import { Screen } from '../../components/Screen';
 import { useFormat } from '../../hooks/useFormat';
-import { useAppSelector, useRecords } from '../../store/hooks';
+import { useIsDateCached } from '../../hooks/useIsDateCached';
+import { useRecords } from '../../store/hooks';
 import { useLiveSync } from '../../sync/useLiveSync';
 import { useLoadedRecords } from '../../sync/useLoadedRecords';
 import type { ScreenProps } from '../routes';
@@ -15,10 +15,8 @@ import { SessionView } from './SessionView';
 function useLoadedSession(sessionId: string) {
   const { toDate } = useFormat();
   const session = useRecords((records) => records.get('sessions', sessionId));
-  const date = session && toDate(session.startsAt);
-  const isCached = useAppSelector(({ data: { position } }) =>
-    Boolean(date && position && isInRange(date, position.window)),
-  );
+  const isDateCached = useIsDateCached();
+  const isCached = session !== undefined && isDateCached(toDate(session.startsAt));
   // A cached session that disappears was deleted, so there is nothing to load.
   const [wasCached] = useState(isCached);
   const needsLoad = session ? !isCached : !wasCached;

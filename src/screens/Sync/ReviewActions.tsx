@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import type { Review } from '../../../domain/records';
-import { isInRange } from '../../../domain/time';
 import { Button } from '../../components/Button';
 import { useDialog } from '../../components/DialogProvider';
 import { useSnackbar } from '../../components/SnackbarProvider';
@@ -8,7 +7,8 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useOnlineGuard } from '../../hooks/useOnlineGuard';
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useIsDateCached } from '../../hooks/useIsDateCached';
+import { useAppDispatch } from '../../store/hooks';
 import { loadRecords } from '../../sync/onlineActions';
 
 export function ReviewActions({ review, canRestore }: { review: Review; canRestore: boolean }) {
@@ -20,7 +20,7 @@ export function ReviewActions({ review, canRestore }: { review: Review; canResto
   const { askConfirmation } = useDialog();
   const { runAction, isRunning } = useAsyncAction();
   const { toDate } = useFormat();
-  const cachedDates = useAppSelector((state) => state.data.position?.window);
+  const isDateCached = useIsDateCached();
   const isRefusal = review.kind === 'paymentRefused';
 
   function submitStatus(status: 'kept' | 'restored') {
@@ -45,7 +45,7 @@ export function ReviewActions({ review, canRestore }: { review: Review; canResto
 
   function restorePayment() {
     const date = review.sessionStartsAt && toDate(review.sessionStartsAt);
-    const isCached = date && cachedDates && isInRange(date, cachedDates);
+    const isCached = date && isDateCached(date);
     if (isCached) submitStatus('restored');
     else runOnline(() => runAction(loadSessionAndRestore));
   }
