@@ -64,10 +64,13 @@ export async function pickDateTime(page, label, value) {
   await getButton(picker, 'Done').click();
 }
 
-export async function expectAccessible(page) {
+async function listSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(
-    serious.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html).join(' ')}`),
-  ).toEqual([]);
+  return serious.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html).join(' ')}`);
+}
+
+/** Polls, because text that is fading in has a low contrast for a moment. */
+export function expectAccessible(page) {
+  return expect.poll(() => listSeriousViolations(page), { timeout: 30_000 }).toEqual([]);
 }
