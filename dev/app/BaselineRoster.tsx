@@ -24,7 +24,7 @@ export function BaselineRoster() {
     <FlatList
       data={ROW_INDEXES}
       keyExtractor={String}
-      windowSize={5}
+      windowSize={3}
       renderItem={({ item }) => <BaselineRow index={item} />}
     />
   );

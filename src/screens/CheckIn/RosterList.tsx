@@ -6,6 +6,9 @@ import { space } from '../../theme/tokens';
 import { useRosterIds } from './checkInContext';
 import { RosterRow } from './RosterRow';
 
+/** Every mounted row adds a selector and layout work to each tap. */
+const MOUNTED_SCREEN_COUNT = 3;
+
 function renderRow({ item }: ListRenderItemInfo<string>) {
   return <RosterRow memberId={item} />;
 }
@@ -17,6 +20,7 @@ export const RosterList = memo(function RosterList() {
       data={useRosterIds()}
       keyExtractor={identity}
       renderItem={renderRow}
+      windowSize={MOUNTED_SCREEN_COUNT}
       contentContainerStyle={rosterListStyles.content}
     />
   );
