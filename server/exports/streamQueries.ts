@@ -29,8 +29,11 @@ export function streamQueries(
     }
 
     try {
-      // Plans each cursor for reading all of its rows, not only the first ones.
-      await sql`set local cursor_tuple_fraction = 1`.execute(trx);
+      // Plans each cursor for reading all of its rows, and keeps large joins and sorts in memory.
+      await sql`
+        set local cursor_tuple_fraction = 1;
+        set local work_mem = '64MB';
+        set local jit = off`.execute(trx);
       yield* generateText(readPages);
     } finally {
       await trx.rollback().execute();
