@@ -11,6 +11,7 @@ import { requireMember, type Author, type WriteContext } from '../writes/context
 import { createStampCard } from '../writes/handlers/cardCreation';
 import { setMember, updateMember } from '../writes/handlers/members';
 import { addPayment } from '../writes/paymentLedger';
+import { getOpeningRecordId, type OpeningCollection } from './people';
 import type { PlannedPerson } from './plan';
 
 const CARD_NAME = 'Imported card';
@@ -59,6 +60,10 @@ export function applyImport(
   };
   for (const { rows, member, addsCards, addsDebt } of people) {
     const memberId = member?.id ?? createId();
+    const createRecordId = (collection: OpeningCollection) => {
+      const openingId = getOpeningRecordId(collection, rows[0]);
+      return context.draft.get(collection, openingId) ? createId() : openingId;
+    };
     if (!member) {
       const { firstName, lastName, archived } = rows[0];
       const credit = sumBy(rows, (row) => row.credit ?? 0);
@@ -70,7 +75,7 @@ export function applyImport(
       addMissingDetails(context, memberId, row);
       for (const total of splitIntoCards(addsCards ? (row.stampsLeft ?? 0) : 0)) {
         const expiresAt = row.expiresOn && getExpiryInstant(row.expiresOn, timeZone);
-        createStampCard(context, createId(), {
+        createStampCard(context, createRecordId('stampCards'), {
           memberId,
           legacy: true,
           name: CARD_NAME,
@@ -81,7 +86,7 @@ export function applyImport(
       }
       if (addsDebt && row.owed) {
         addPayment(context, {
-          id: createId(),
+          id: createRecordId('payments'),
           memberId,
           kind: 'class',
           method: 'due',

@@ -1,9 +1,12 @@
 import groupBy from 'lodash/groupBy';
 import type { ImportProblem, ImportRow } from '../api/imports';
+import { deriveId } from '../ids';
 import { getFullName, getPhoneKey, type MemberIdentity } from '../members';
 import type { Member } from '../records';
 import type { RecordReader } from '../store/recordReader';
 import { normalizeText } from '../text';
+
+export type OpeningCollection = 'stampCards' | 'payments';
 
 /** One person in the file. Rows after the first hold further cards or debts. */
 export interface ImportedPerson {
@@ -25,6 +28,20 @@ function getContactKeys(contact: MemberIdentity): string[] {
 function getIdentityKeys(row: ImportRow): string[] {
   if (row.reference) return [`${getNameKey(row)}\nid:${row.reference}`];
   return row.email || row.phone ? getContactKeys(row) : [getNameKey(row)];
+}
+
+/** The id of a person's first imported card or debt. It outlives a rename or a merge. */
+export function getOpeningRecordId(collection: OpeningCollection, row: ImportRow): string {
+  return deriveId(getIdentityKeys(row).join('\n'), `import/${collection}`);
+}
+
+function findImportedMember(records: RecordReader, row: ImportRow): Member | undefined {
+  const getRecord = (collection: OpeningCollection) =>
+    records.get(collection, getOpeningRecordId(collection, row));
+  const record =
+    (row.stampsLeft ? getRecord('stampCards') : undefined) ??
+    (row.owed ? getRecord('payments') : undefined);
+  return records.get('members', record?.memberId ?? null);
 }
 
 function groupRows(rows: readonly ImportRow[], problems: ImportProblem[]): ImportedPerson[] {
@@ -94,7 +111,9 @@ export function identifyPeople(
         .find((members) => members.length > 0) ?? [],
     (row) => listMembers(getNameKey(row)).filter((member) => !hasConflictingDetails(row, member)),
   ];
-  const pairedMembers = new Set<Member>();
+  // After a merge, several people of an earlier import share one member.
+  for (const person of people) person.member = findImportedMember(records, person.rows[0]);
+  const pairedMembers = new Set([...people].map(({ member }) => member));
   for (const listCandidates of strategies) {
     for (const person of [...people].filter(({ member }) => !member)) {
       const [row] = person.rows;

@@ -9,6 +9,7 @@ export async function loadImportRecords(db: Database, studioId: string): Promise
   const records = await loadRecords(db, studioId, [
     ['members', ALL_ROWS],
     ['stampCards', matchLatestCards(studioId)],
+    ['stampCards', sql`legacy`],
     ['payments', sql`method = 'due' and (session_id is null or settled_amount < amount)`],
   ]);
   return RecordStore.create(records);

@@ -37,6 +37,18 @@ test('importing again adds nothing, even after the stamp is used and the debt is
   expect((await owner.get('/sync')).cursor).toBe(cursor);
 });
 
+test('importing again adds nothing after the member is merged under another name', async () => {
+  const owner = await server.createOwner();
+  await commitImport(owner, IVO_CSV);
+  const [imported] = (await owner.fetchSnapshot()).list('members');
+  const keptId = await owner.applyWrite(writes.buildMember());
+  await owner.post('/members/merge', { keptId, mergedId: imported.id });
+
+  const result = await commitImport(owner, IVO_CSV);
+
+  expect(result).toEqual({ newCount: 0, matchedCount: 1, cardCount: 0, owedTotal: 0 });
+});
+
 test('a matched member gains missing details and keeps existing ones', async () => {
   const owner = await server.createOwner();
   await owner.applyWrite(
