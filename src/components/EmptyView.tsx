@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  actions: { minWidth: 220, marginTop: space.md, gap: space.sm },
+  actions: { minWidth: 184, marginTop: space.md, gap: space.sm },
 });

@@ -18,7 +18,7 @@ export const settings = {
     import: 'Import members',
     importHint: 'From a spreadsheet or a list',
     export: 'Export data',
-    exportHint: 'For your accounts or as a backup',
+    exportHint: 'For your accounts, or to take elsewhere',
     signedIn: 'Signed in as',
   },
   help: {
