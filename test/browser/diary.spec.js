@@ -43,6 +43,25 @@ test('acceptance: a session added from a template for tomorrow shows 0/12', asyn
   await expectAccessible(page);
 });
 
+test('the week strip shows today after the Diary was left while the strip scrolled', async ({
+  openApp,
+  owner,
+}) => {
+  const page = await openApp(owner);
+  // The strip scrolls to the current week when it mounts.
+  await page.addInitScript(() => {
+    const openEditor = () => document.querySelector('[aria-label="Add session"]').click();
+    document.addEventListener('scroll', openEditor, { capture: true, once: true });
+  });
+  await page.reload();
+  await getField(page, 'Title').fill('Workshop');
+  await pickDateTime(page, 'Date', getDate(0));
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('radio', { checked: true })).toBeInViewport();
+});
+
 test('a session with no place taken shows how many regulars it has', async ({ openApp, owner }) => {
   const templateId = await createClass(owner, [1]);
   await owner.applyWrite(writes.buildMember({ assignedTemplateIds: [templateId] }));

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
@@ -18,8 +19,19 @@ interface PagerProps {
   onSwipe: (date: LocalDate) => void;
 }
 
+/** Counts the times that the screen has regained the focus. */
+function useRefocusCount(): number {
+  const isFocused = useIsFocused();
+  const [state, setState] = useState({ isFocused, count: 0 });
+  if (state.isFocused !== isFocused)
+    setState({ isFocused, count: state.count + (isFocused ? 1 : 0) });
+  return state.count;
+}
+
 const WeekPager = memo(function WeekPager({ weekStart, today, onSwipe }: PagerProps) {
   const { width } = useWindowDimensions();
+  // The pager loses its scroll position while its screen is hidden, so it is then mounted again.
+  const refocusCount = useRefocusCount();
   const [firstWeekStart, setFirstWeekStart] = useState(weekStart);
   if (Math.abs(countDaysBetween(firstWeekStart, weekStart)) > MAX_JUMP_DAYS) {
     setFirstWeekStart(weekStart);
@@ -31,7 +43,7 @@ const WeekPager = memo(function WeekPager({ weekStart, today, onSwipe }: PagerPr
 
   return (
     <CalendarProvider
-      key={`${firstWeekStart}/${today}/${width}`}
+      key={`${firstWeekStart}/${today}/${width}/${refocusCount}`}
       date={weekStart}
       onDateChanged={handleDateChange}
       style={styles.provider}
