@@ -5,6 +5,7 @@ import { idSchema, instantSchema } from '../../domain/schemas/fields';
 import { getAuthor } from '../auth/access';
 import type { ServerContext } from '../context';
 import { readConsistently } from '../db/database';
+import { idParamsSchema } from '../http/params';
 import type { Server } from '../http/server';
 import { pullChanges } from './pull';
 import { pushWrites } from './push';
@@ -45,7 +46,7 @@ export function registerSyncRoutes(server: Server, context: ServerContext): void
       config,
       schema: {
         summary: 'Get one session with its roster and cards.',
-        params: z.object({ id: idSchema }),
+        params: idParamsSchema,
       },
     },
     async (request): Promise<RecordsResponse> => {

@@ -2,7 +2,8 @@ import xor from 'lodash/xor';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { getFullName, sortMembersByName } from '../../../domain/members';
+import { listMembersByName } from '../../../domain/checkIn/roster';
+import { getFullName } from '../../../domain/members';
 import { FieldButton } from '../../components/form/FieldButton';
 import { useRecords } from '../../store/hooks';
 import { RegularsSheet } from './RegularsSheet';
@@ -15,11 +16,7 @@ export function RegularsField() {
     name: 'regularIds',
   });
   const regularIds = field.value;
-  const names = useRecords((records) =>
-    sortMembersByName(regularIds.flatMap((id) => records.get('members', id) ?? [])).map(
-      getFullName,
-    ),
-  );
+  const names = useRecords((records) => listMembersByName(records, regularIds).map(getFullName));
   return (
     <>
       <FieldButton

@@ -2,6 +2,7 @@ import sumBy from 'lodash/sumBy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ClassStampOffer } from '../../../../domain/cards/sales';
+import { getDueDate } from '../../../../domain/dues';
 import { isMoneyMethod } from '../../../../domain/money';
 import { ListRow } from '../../../components/ListRow';
 import { usePaymentAppearance } from '../../../components/paymentAppearance';
@@ -21,9 +22,7 @@ export function SaleStampOptions({ stamps }: { stamps: SaleStamps }) {
     return t(`cards.sell.${key}`, { payment: getPaymentAppearance(payment).label });
   }
 
-  const unpaidDates = unpaidClasses.map((due) =>
-    formatDate(toDate(due.sessionStartsAt ?? due.createdAt)),
-  );
+  const unpaidDates = unpaidClasses.map((due) => formatDate(toDate(getDueDate(due))));
   return (
     <View>
       {classOffer && (
